@@ -1,0 +1,40 @@
+import type { Mini } from '../card/types';
+
+export const GAME_NOTICES = [
+  'request',
+  'approval',
+  'removal',
+  'waitlist_move',
+  'lapse',
+  'change',
+  'cancellation',
+  'announcement',
+  'invitation',
+  'game_finished',
+] as const;
+export const POST_NOTICES = ['comment', 'reply', 'like'] as const;
+
+export type NoticeType = (typeof GAME_NOTICES)[number] | (typeof POST_NOTICES)[number] | 'alert';
+
+/** Facts, never anyone's words: titles and names are joined in when read, so erasing them is enough. */
+export interface NoticeDetail {
+  /** `change`: the fields that the host edited. */
+  changed?: string[];
+  /** `waitlist_move`: where the player landed. `removal`: where they were. */
+  state?: 'approved' | 'pending' | 'waitlisted';
+  /** `like`: how many players this notice stands for. */
+  count?: number;
+}
+
+export interface Notice extends NoticeDetail {
+  id: string;
+  type: NoticeType;
+  read: boolean;
+  createdAt: string;
+  actor: Mini | null;
+  gameId: string | null;
+  postId: string | null;
+  commentId: string | null;
+  /** The title of the game or post. */
+  title: string | null;
+}
