@@ -1,0 +1,32 @@
+import { accounts } from './accounts';
+import { chat } from './chat';
+import { courts } from './courts';
+import { deletion } from './deletion';
+import { demo } from './demo';
+import { games } from './games';
+import { live } from './live';
+import { market } from './market';
+import { media } from './media';
+import { moderation } from './moderation';
+import { notifications } from './notifications';
+import type { Area } from './platform/area';
+import { players } from './players';
+import { posts } from './posts';
+import { ratings } from './ratings';
+
+export const AREAS: Area[] = [
+  live,
+  accounts,
+  players,
+  courts,
+  games,
+  ratings,
+  posts,
+  market,
+  chat,
+  notifications,
+  moderation,
+  media,
+  deletion,
+  demo,
+];

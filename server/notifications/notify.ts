@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import type { NoticeDetail, NoticeType } from '@core/notifications/types';
+import { blockedEitherWay } from '../platform/database/fragments';
+import type { Tx } from '../platform/database/types';
+import { publish } from '../platform/events';
+
+export interface NewNotice {
+  type: NoticeType;
+  /** Who caused it. They are never told themselves, nor is anyone with a block between them. */
+  actorId?: string;
+  gameId?: string;
+  postId?: string;
+  commentId?: string;
+  detail?: NoticeDetail;
+}
+
+/** Stores one notice for each user, and raises their badges when the transaction commits. */
+export async function notify(
+  tx: Tx,
+  now: Date,
+  userIds: string[],
+  notice: NewNotice,
+): Promise<void> {
+  if (userIds.length === 0) return;
+  const {
+    type,
+    actorId = null,
+    gameId = null,
+    postId = null,
+    commentId = null,
+    detail = {},
+  } = notice;
+  const { rows } = await sql<{ userId: string }>`
+    insert into notifications (id, user_id, type, actor_id, game_id, post_id, comment_id, detail, created_at)
+    select gen_random_uuid(), users.id, ${type}, ${actorId}::uuid, ${gameId}::uuid, ${postId}::uuid, ${commentId}::uuid, ${JSON.stringify(detail)}::jsonb, ${now}::timestamptz
+    from users
+    where users.id = any(${userIds}::uuid[]) and users.status <> 'deleted'
+      and users.id is distinct from ${actorId}::uuid
+      and not ${blockedEitherWay(sql`users.id`, sql`${actorId}::uuid`)}
+    returning user_id`.execute(tx);
+  await publish(tx, { type: 'badge', userIds: rows.map(({ userId }) => userId) });
+}

@@ -1,0 +1,28 @@
+/** SQL that every area shares. */
+import { sql } from 'kysely';
+import type { Expression, RawBuilder } from 'kysely';
+
+/**
+ * Whether a viewer may see what the user in `ownerColumn` made: not if that user is deleted,
+ * hidden by a moderator, or blocked by the viewer.
+ */
+export function visibleTo(viewerId: string | null, ownerColumn: string): RawBuilder<boolean> {
+  const owner = sql.ref(ownerColumn);
+  return sql<boolean>`(${owner} not in (
+    select id from users where (hidden or status = 'deleted') and id is distinct from ${viewerId}::uuid
+    union all select blocked_id from blocks where blocker_id = ${viewerId}::uuid))`;
+}
+
+/** A time as JavaScript's `toISOString` writes it, for JSON that is built in SQL. */
+export function isoTime(column: string): RawBuilder<string> {
+  return sql<string>`to_char(${sql.ref(column)}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** Whether either user has blocked the other. Each is an id, or SQL that gives one. */
+export function blockedEitherWay(
+  one: string | Expression<unknown>,
+  other: string | Expression<unknown>,
+): RawBuilder<boolean> {
+  return sql<boolean>`exists (select from blocks
+    where (blocker_id = ${one} and blocked_id = ${other}) or (blocker_id = ${other} and blocked_id = ${one}))`;
+}

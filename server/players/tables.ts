@@ -1,0 +1,31 @@
+import type { Generated, JSONColumnType } from 'kysely';
+import type { Look } from '@core/card/look';
+import type { Card, Mini } from '@core/card/types';
+
+export interface CardsTable extends Omit<Card, 'look'> {
+  userId: string;
+  nickname: string;
+  nicknameKey: string | null;
+  photoUrl: string | null;
+  look: JSONColumnType<Look>;
+  mini: JSONColumnType<Mini>;
+  updatedAt: Date;
+}
+
+export interface StandingsTable {
+  userId: string;
+  starSum: Generated<number>;
+  ratingCount: Generated<number>;
+  noShowCount: Generated<number>;
+  /** As host or approved entrant, no-shows included. */
+  gamesFinished: Generated<number>;
+  gamesHosted: Generated<number>;
+  tags: JSONColumnType<Record<string, number>, string | undefined>;
+}
+
+declare module '../platform/database/types' {
+  interface Tables {
+    cards: CardsTable;
+    standings: StandingsTable;
+  }
+}
