@@ -1,0 +1,23 @@
+import type { SignInInput, SignUpInput } from '@core/accounts/schemas';
+import type { Tokens } from '@core/accounts/types';
+import { api } from './client';
+import { currentTokens, keepTokens } from './session';
+import { useWrite } from './useWrite';
+import type { Write } from './useWrite';
+
+function useTokenRoute<Input extends object>(path: string): Write<Input, Tokens> {
+  return useWrite((input: Input) => api.post<Tokens>(path, input), {
+    onSuccess: (tokens) => keepTokens(tokens),
+  });
+}
+
+export const useSignUp = (): Write<SignUpInput, Tokens> => useTokenRoute('/auth/signup');
+export const useSignIn = (): Write<SignInInput, Tokens> => useTokenRoute('/auth/login');
+export const useSampleSignIn = (): Write<object, Tokens> => useTokenRoute('/auth/sample');
+
+/** Works offline too: the device forgets the sign-in even if the server cannot be told. */
+export async function signOut(): Promise<void> {
+  const refreshToken = currentTokens()?.refreshToken;
+  await keepTokens(null);
+  if (refreshToken) api.post('/auth/logout', { refreshToken }).catch(() => {});
+}

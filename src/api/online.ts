@@ -1,0 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+const subscribe = (onChange: () => void): (() => void) => onlineManager.subscribe(onChange);
+
+export const isOnline = (): boolean => onlineManager.isOnline();
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribe, isOnline);
+}

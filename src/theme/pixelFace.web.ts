@@ -1,0 +1,1 @@
+export const pixelFaceFile: number = require('galmuri/dist/Galmuri11-Bold.woff2');
