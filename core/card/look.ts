@@ -1,6 +1,6 @@
 /** The choices that draw a player's sprite. The theme gives each name its colour. */
 
-export const SKIN_TONES = ['fair', 'light', 'tan', 'olive', 'brown', 'deep'] as const;
+export const COMPLEXIONS = ['fair', 'light', 'tan', 'olive', 'brown', 'deep'] as const;
 export const HAIR_STYLES = [
   'short',
   'buzz',
@@ -26,7 +26,7 @@ export const JERSEY_COLORS = [
 ] as const;
 
 export interface Look {
-  skin: (typeof SKIN_TONES)[number];
+  skin: (typeof COMPLEXIONS)[number];
   hair: (typeof HAIR_STYLES)[number];
   hairColor: (typeof HAIR_COLORS)[number];
   accessory: (typeof ACCESSORIES)[number];

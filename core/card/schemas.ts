@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { choice, exactText, text, wholeNumber } from '../fields';
-import { ACCESSORIES, HAIR_COLORS, HAIR_STYLES, JERSEY_COLORS, SKIN_TONES } from './look';
+import { ACCESSORIES, HAIR_COLORS, HAIR_STYLES, JERSEY_COLORS, COMPLEXIONS } from './look';
 import { LEVELS, PLAYSTYLES, POSITIONS } from './types';
 
 const INVISIBLE = /[\p{Cc}\p{Cf}\p{Zl}\p{Zp}\p{Default_Ignorable_Code_Point}\u2800]/u;
@@ -16,7 +16,7 @@ export const nicknameField = text(2, 16)
 const attributeField = wholeNumber(1, 10).required();
 
 const lookField = yup.object({
-  skin: choice(SKIN_TONES).required(),
+  skin: choice(COMPLEXIONS).required(),
   hair: choice(HAIR_STYLES).required(),
   hairColor: choice(HAIR_COLORS).required(),
   accessory: choice(ACCESSORIES).required(),

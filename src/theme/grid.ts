@@ -8,4 +8,4 @@ export const TOUCH_SIZE = 44;
 /** In a wide window the app stays a phone-width column. */
 export const COLUMN_WIDTH = 480;
 
-export const beatMs = { tap: 80, short: 160, long: 260 } as const;
+export const motionTimes = { tap: 80, short: 160, long: 260 } as const;
