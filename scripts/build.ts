@@ -1,4 +1,5 @@
-/** Builds `dist/`: the `courtmate` command and the web app that it serves. `--quick` skips what only makes the web app smaller. */
+/** Builds `dist/`: the `courtmate` command and the web app that it serves, if its sources changed.
+ * `--quick` skips what only makes the web app smaller. */
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
@@ -8,6 +9,19 @@ import { buildSync } from 'esbuild';
 const root = path.join(__dirname, '..');
 const webRoot = path.join(root, 'dist/web');
 const quick = process.argv.includes('--quick');
+/** An export empties its folder, so each kind of build removes the other's stamp. */
+const stamp = path.join(webRoot, quick ? '.built-quickly' : '.built');
+
+const WEB_SOURCES = [
+  'app',
+  'src',
+  'core',
+  'public',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+  'package-lock.json',
+];
 
 function buildCommand(): void {
   console.log('Building the server…');
@@ -55,6 +69,26 @@ function compressWebApp(): void {
   }
 }
 
+function lastChangeIn(names: string[]): number {
+  const files = names.flatMap((name) => {
+    const top = path.join(root, name);
+    const below = fs.statSync(top).isDirectory()
+      ? fs.readdirSync(top, { recursive: true, encoding: 'utf8' })
+      : [];
+    return [
+      top,
+      ...below.filter((file) => !file.includes('__tests__')).map((file) => path.join(top, file)),
+    ];
+  });
+  return Math.max(...files.map((file) => fs.statSync(file).mtimeMs));
+}
+
 buildCommand();
-buildWebApp();
-if (!quick) compressWebApp();
+const builtAt = fs.statSync(stamp, { throwIfNoEntry: false })?.mtimeMs ?? 0;
+if (builtAt < lastChangeIn(WEB_SOURCES)) {
+  const startedAt = new Date();
+  buildWebApp();
+  if (!quick) compressWebApp();
+  fs.writeFileSync(stamp, '');
+  fs.utimesSync(stamp, startedAt, startedAt);
+}
