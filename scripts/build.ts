@@ -17,6 +17,7 @@ const WEB_SOURCES = [
   'src',
   'core',
   'public',
+  'assets',
   'app.config.ts',
   'babel.config.js',
   'metro.config.js',

@@ -8,20 +8,25 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { queryClient } from '@/api/cache';
 import { useFreshMe } from '@/api/me';
+import { useMe } from '@/api/session';
 import { ConfirmHost } from '@/components/confirm';
 import { GestureRoot } from '@/components/shell/GestureRoot';
 import { ToastHost } from '@/components/shell/ToastHost';
+import { setCrashUser, startCrashReports } from '@/device/crashReports';
 import { useLanguage } from '@/i18n/language';
 import { COLUMN_WIDTH, colors } from '@/theme';
 import { fontFiles } from '@/theme/fontFiles';
 import { paperTheme, routerTheme } from '@/theme/libraryThemes';
 import { startUp } from './startUp';
 
+startCrashReports();
 void SplashScreen.preventAutoHideAsync();
 
 /** Work that runs for as long as the app does. */
 function Background(): null {
   useFreshMe();
+  const userId = useMe()?.id;
+  useEffect(() => setCrashUser(userId), [userId]);
   const language = useLanguage();
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = language;
