@@ -9,3 +9,8 @@ export interface Court extends Point {
   addressText: string;
   indoor: boolean;
 }
+
+/** A court in a search around a point. */
+export interface FoundCourt extends Court {
+  distanceM?: number;
+}

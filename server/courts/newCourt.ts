@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Insertable } from 'kysely';
 import ngeohash from 'ngeohash';
 import type { Court } from '@core/courts/types';
-import { foldText } from '@core/text';
+import { searchKey } from '@core/courts/search';
 import type { Tables } from '../platform/database/types';
 
 export function newCourtRow(
@@ -13,9 +13,11 @@ export function newCourtRow(
   return {
     ...court,
     id: randomUUID(),
-    nameKey: foldText(court.name),
+    nameKey: `${searchKey(court.name)} ${searchKey(court.addressText)}`,
     geohash: ngeohash.encode(court.lat, court.lng),
     createdById,
     createdAt,
   };
 }
+
+export const COURT_COLUMNS = ['id', 'name', 'lat', 'lng', 'addressText', 'indoor'] as const;

@@ -14,6 +14,7 @@ export const RATES = {
   resetsPerAccount: { most: 5, per: HOUR },
   writes: { most: 300, per: MINUTE },
   uploads: { most: 120, per: HOUR },
+  courts: { most: 120, per: HOUR },
   posts: { most: 30, per: 10 * MINUTE },
   comments: { most: 120, per: 10 * MINUTE },
   messages: { most: 240, per: MINUTE },
