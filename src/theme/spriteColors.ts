@@ -36,7 +36,6 @@ export const jerseyColors: Record<Look['jersey'], readonly [...Pair, print: stri
 export const artColors = {
   outline: '#14121F',
   white: '#FFFFFF',
-  mouth: '#8C3038',
   lens: '#9BE3FF',
   ball: '#F0762B',
   seam: '#7A3210',

@@ -5,18 +5,18 @@ import { Canvas } from './canvas';
 import type { Legend, Shape } from './canvas';
 
 export type Paints = Record<
-  'S' | 's' | 'H' | 'h' | 'J' | 'j' | 'N' | 'T' | 'O' | 'W' | 'M' | 'L' | 'B' | 'b',
+  'S' | 's' | 'H' | 'h' | 'J' | 'j' | 'N' | 'T' | 'O' | 'W' | 'L' | 'B' | 'b',
   string
 >;
 
-/** Skin, hair, jersey, number, trim, outline, white, mouth, lens and ball. Lower case is a shade. */
+/** Skin, hair, jersey, number, trim, outline, white, lens and ball. Lower case is a shade. */
 export function legendOf(look: Look): Paints {
   const [S, s] = complexionColors[look.skin];
   const [H, h] = hairColors[look.hairColor];
   const [J, j, N] = jerseyColors[look.jersey];
   const [T] = jerseyColors[look.trim];
-  const { outline: O, white: W, mouth: M, lens: L, ball: B, seam: b } = artColors;
-  return { S, s, H, h, J, j, N, T, O, W, M, L, B, b };
+  const { outline: O, white: W, lens: L, ball: B, seam: b } = artColors;
+  return { S, s, H, h, J, j, N, T, O, W, L, B, b };
 }
 
 const HEAD = [
@@ -27,9 +27,9 @@ const HEAD = [
   '.SSSSSSSSSSs.',
   'SSSWOSSSOWSss',
   'SSSWOSSSOWSss',
-  '.SSSSSsSSSSs.',
-  '.SSSMSSSMSSs.',
-  '..SSSMMMSSs..',
+  '.SSSSSSSSSSs.',
+  '.SSSSSSSOSSs.',
+  '..SSSOOOSSs..',
   '...sSSSSSs...',
 ];
 

@@ -54,7 +54,7 @@ export class Canvas {
       cellsByColor.get(color)?.push(cell);
     }
     cellsByColor.delete(outline);
-    return [[outline, [...silhouette]] as const, ...cellsByColor].map(([color, cells]) => ({
+    return [...new Map([[outline, [...silhouette]], ...cellsByColor])].map(([color, cells]) => ({
       color,
       path: pathOf(cells),
     }));
