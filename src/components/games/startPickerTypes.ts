@@ -1,0 +1,9 @@
+export interface StartPickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  value: Date;
+  /** The last day on offer. The first is today. */
+  lastDay: Date;
+  /** Only the day or only the time of `picked` counts, by `mode`. */
+  onPick(picked: Date): void;
+}
