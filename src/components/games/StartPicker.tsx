@@ -12,6 +12,7 @@ export function StartPicker({
   mode,
   label,
   value,
+  firstDay,
   lastDay,
   onPick,
 }: StartPickerProps): ReactElement {
@@ -21,7 +22,7 @@ export function StartPicker({
     mode,
     value,
     onValueChange: (_event: unknown, picked: Date) => onPick(picked),
-    ...(mode === 'date' && { minimumDate: new Date(), maximumDate: lastDay }),
+    ...(mode === 'date' && { minimumDate: firstDay, maximumDate: lastDay }),
   };
 
   if (Platform.OS === 'ios') {

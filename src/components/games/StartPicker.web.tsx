@@ -12,6 +12,7 @@ export function StartPicker({
   mode,
   label,
   value,
+  firstDay,
   lastDay,
   onPick,
 }: StartPickerProps): ReactElement {
@@ -24,7 +25,7 @@ export function StartPicker({
       type={mode}
       aria-label={label}
       value={typed ?? (isDate ? dayText(value) : formats.clock(value))}
-      {...(isDate && { min: dayText(new Date()), max: dayText(lastDay) })}
+      {...(isDate && { min: dayText(firstDay), max: dayText(lastDay) })}
       onChange={({ target }) => {
         setTyped(target.value);
         const picked = new Date(

@@ -2,7 +2,7 @@ export interface StartPickerProps {
   mode: 'date' | 'time';
   label: string;
   value: Date;
-  /** The last day on offer. The first is today. */
+  firstDay: Date;
   lastDay: Date;
   /** Only the day or only the time of `picked` counts, by `mode`. */
   onPick(picked: Date): void;
