@@ -5,7 +5,7 @@ import { LEVELS, PLAYSTYLES, POSITIONS } from './types';
 
 const INVISIBLE = /[\p{Cc}\p{Cf}\p{Zl}\p{Zp}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
-export const nicknameField = text(2, 16)
+const nicknameField = text(2, 16)
   .test(
     'visible',
     { en: 'Remove the invisible characters.', ko: '보이지 않는 문자는 쓸 수 없어요.' },
@@ -40,5 +40,7 @@ export const cardSchema = yup.object({
   look: lookField.optional().default(undefined),
   photo: exactText().max(300).nullable(),
 });
+
+export const nicknameSchema = cardSchema.pick(['nickname']);
 
 export type CardInput = yup.InferType<typeof cardSchema>;

@@ -1,3 +1,4 @@
+import type { TagCounts } from '../ratings/types';
 import type { Look } from './look';
 
 export const POSITIONS = ['PG', 'SG', 'SF', 'PF', 'C'] as const;
@@ -53,6 +54,12 @@ export interface Etiquette {
   noShowCount: number;
 }
 
+/** How many co-players vouch for the level (0 until enough do) and for each confirmed attribute. */
+export interface Confirmation {
+  level: number;
+  attributes: Partial<Attributes>;
+}
+
 export interface Player {
   id: string;
   nickname: string;
@@ -61,5 +68,20 @@ export interface Player {
   card: Card;
   etiquette: Etiquette;
   gamesPlayed: number;
-  tags: Record<string, number>;
+  gamesHosted: number;
+  tags: TagCounts;
+  /** Over the latest ratings only. */
+  recentTags: TagCounts;
+  confirmed: Confirmation;
+  /** Where most co-players would put this player. Null for everyone but the player. */
+  suggestedLevel: Level | null;
+}
+
+export interface CardBack {
+  /** The latest changes of overall, oldest first. */
+  history: { at: string; overall: number }[];
+  /** The players of the same level, this one included. */
+  peerCount: number;
+  /** 10 means the top tenth of them. Null while they are too few. */
+  topPercent: Attributes | null;
 }

@@ -2,9 +2,13 @@ import type { Selectable } from 'kysely';
 import { etiquetteScore } from '@core/card/etiquette';
 import type { Card, Player } from '@core/card/types';
 import type { Standing } from '@core/games/types';
+import { confirmationOf, levelSuggestedBy } from '@core/ratings/confirmation';
+import type { TagCounts } from '@core/ratings/types';
 import { visibleTo } from '../platform/database/fragments';
 import type { Db } from '../platform/database/types';
 import type { CardsTable, StandingsTable } from './tables';
+
+const NO_TAGS: TagCounts = { 'on-time': 0, 'fair-play': 0, 'good-communication': 0, 'no-show': 0 };
 
 export function cardOf(row: Selectable<CardsTable>): Card {
   const {
@@ -49,7 +53,7 @@ export function standingOf(
       count: row.ratingCount,
       noShowCount: row.noShowCount,
     },
-    gamesPlayed: row.gamesFinished - row.noShowCount,
+    gamesPlayed: Math.max(0, row.gamesFinished - row.noShowCount),
   };
 }
 
@@ -74,6 +78,10 @@ export async function findPlayer(
     isSample,
     card: cardOf(row),
     ...standingOf(row),
-    tags: row.tags,
+    gamesHosted: row.gamesHosted,
+tags: { ...NO_TAGS, ...row.tags },
+recentTags: { ...NO_TAGS, ...row.recentTags },
+confirmed: confirmationOf(row.verdicts),
+suggestedLevel: viewerId === playerId ? levelSuggestedBy(row.verdicts, row.level) : null,
   };
 }

@@ -29,6 +29,24 @@ create table standings (
   no_show_count int not null default 0,
   games_finished int not null default 0,
   games_hosted int not null default 0,
-  tags jsonb not null default '{}'
+  tags jsonb not null default '{}',
+  -- These two are worked out whenever the player is rated, so that a profile is one row.
+  recent_tags jsonb not null default '{}',
+  verdicts jsonb not null default '{}'
+);
+
+create table overall_history (
+  user_id uuid not null references users on delete cascade,
+  at timestamptz not null,
+  overall smallint not null,
+  primary key (user_id, at)
+);
+
+create table peer_counts (
+  level text not null,
+  attribute text not null,
+  value smallint not null,
+  players int not null,
+  primary key (level, attribute, value)
 );
 `;

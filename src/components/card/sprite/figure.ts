@@ -95,9 +95,7 @@ function drawNumber(canvas: Canvas, number: number, paints: Paints): void {
   });
 }
 
-/** Every pose fits this box once it is moved up by its `rise`. The soles rest on its bottom edge. */
-export const FIGURE_BOX = { left: -18, top: -14, width: 37, height: 50 } as const;
-
+/** The shapes stand on the floor once they are moved up by `rise`. */
 export function figureOf(look: Look, playstyle: Playstyle): { shapes: Shape[]; rise: number } {
   const [canvas, paints] = [new Canvas(), legendOf(look)];
   const { rise, arms, legs, ball } = POSES[playstyle];

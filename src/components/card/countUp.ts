@@ -1,0 +1,21 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+
+let pending: number | undefined;
+
+/** After an edit: the next time my card is on screen, its overall counts from here. */
+export function requestCountUp(from: number): void {
+  pending = from;
+}
+
+export function useCountUp(onStart: () => void): number | undefined {
+  const [from, setFrom] = useState<number>();
+  useFocusEffect(
+    useCallback(() => {
+      setFrom(pending);
+      if (pending !== undefined) onStart();
+      pending = undefined;
+    }, [onStart]),
+  );
+  return from;
+}
