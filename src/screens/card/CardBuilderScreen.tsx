@@ -49,7 +49,9 @@ function Builder({ onRevert }: { onRevert(): void }): ReactElement {
   const words = useWords(builderStrings);
   const me = useMe();
   const [before] = useState(me?.card);
-  const [resumed] = useState(() => Boolean(before) && Object.keys(useChanges.getState()).length > 0);
+  const [resumed] = useState(
+    () => Boolean(before) && Object.keys(useChanges.getState()).length > 0,
+  );
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('player');
   const [firstSaved, setFirstSaved] = useState(false);
   const savedPhotoUrl = usePlayer(me?.card ? me.id : undefined).data?.photoUrl ?? null;
@@ -72,9 +74,11 @@ function Builder({ onRevert }: { onRevert(): void }): ReactElement {
   });
 
   const nicknameError = form.errorOf('nickname');
-  useEffect(() => {
+  const [shownError, setShownError] = useState(nicknameError);
+  if (nicknameError !== shownError) {
+    setShownError(nicknameError);
     if (nicknameError) setSection('player');
-  }, [nicknameError]);
+  }
   // The count-up would otherwise wait for its code. If that cannot load now, it is asked for again then.
   useEffect(() => void loadMotion().catch(() => {}), []);
   // A first card counts up here, since Home, where it leads, does not show it.
@@ -91,8 +95,16 @@ function Builder({ onRevert }: { onRevert(): void }): ReactElement {
       title={before ? words.edit : words.build}
       pinned={
         <Column spacing="none" style={styles.pinned}>
-          <LiveCard savedPhotoUrl={savedPhotoUrl} countFrom={firstSaved ? LOWEST_OVERALL : undefined} />
-          <TabStrip label={words.sections} options={SECTIONS.map((value) => ({ value, label: words[value] }))} value={section} onChange={setSection} />
+          <LiveCard
+            savedPhotoUrl={savedPhotoUrl}
+            countFrom={firstSaved ? LOWEST_OVERALL : undefined}
+          />
+          <TabStrip
+            label={words.sections}
+            options={SECTIONS.map((value) => ({ value, label: words[value] }))}
+            value={section}
+            onChange={setSection}
+          />
         </Column>
       }
       footer={
@@ -110,7 +122,11 @@ function Builder({ onRevert }: { onRevert(): void }): ReactElement {
         </>
       }
     >
-      <ScrollView key={section} contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        key={section}
+        contentContainerStyle={styles.body}
+        keyboardShouldPersistTaps="handled"
+      >
         {section === 'player' && (
           <>
             {resumed && (
