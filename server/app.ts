@@ -1,5 +1,6 @@
 /** Builds the HTTP app, apart from its listener. */
 import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
 import Fastify, { LogController } from 'fastify';
 import type { FastifyBaseLogger } from 'fastify';
 import { AREAS } from './areas';
@@ -8,10 +9,14 @@ import { validateWithYup } from './platform/http/api';
 import type { Api, YupTypes } from './platform/http/api';
 import { sendError } from './platform/http/errors';
 import type { Site } from './platform/site';
+import { describeRoutes } from './web/openApi';
+import { securityHeaders } from './web/securityHeaders';
 import { siteRoutes } from './web/siteRoutes';
 import { serveWebApp } from './web/webApp';
 
 const BODY_LIMIT_BYTES = 128 * 1024;
+/** Long enough for the largest photo on a slow mobile link. */
+const REQUEST_TIMEOUT_MS = 180_000;
 
 /** `webRoot` is the exported web app. Without it, only the API is served. */
 export async function buildApp(site: Site, webRoot?: string): Promise<Api> {
@@ -19,6 +24,9 @@ export async function buildApp(site: Site, webRoot?: string): Promise<Api> {
     loggerInstance: site.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // While shutting down, a request on an open connection is still answered.
+    return503OnClosing: false,
     trustProxy: site.config.TRUST_PROXY ?? false,
     frameworkErrors: sendError,
   }).withTypeProvider<YupTypes>();
@@ -37,7 +45,9 @@ export async function buildApp(site: Site, webRoot?: string): Promise<Api> {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['retry-after'],
   });
+  await api.register(helmet, securityHeaders(site.config));
   guardRoutes(api, site);
+  await describeRoutes(api);
 
   siteRoutes(api, site);
   for (const area of AREAS) await area.routes(api, site);

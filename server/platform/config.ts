@@ -1,4 +1,5 @@
 /** Settings come from the environment and are checked once, before anything starts. */
+import { isIP } from 'node:net';
 import path from 'node:path';
 import * as yup from 'yup';
 
@@ -42,7 +43,15 @@ const settingsSchema = yup.object({
       'must be an http(s) URL that holds {z}, {x} and {y}',
     ),
   CONTACT_EMAIL: yup.string().email('must be an email address'),
-  TRUST_PROXY: yup.string(),
+  TRUST_PROXY: yup
+    .string()
+    .test(
+      'proxies',
+      'must list the addresses or ranges of your proxies, such as 127.0.0.1,10.0.0.0/8',
+      (value) =>
+        value === undefined ||
+        value.split(',').every((range) => isIP(range.trim().replace(/\/\d{1,3}$/, '')) > 0),
+    ),
   RATE_LIMIT_SCALE: yup.number().typeError(NOT_POSITIVE).positive(NOT_POSITIVE).default(1),
   LOG_LEVEL: yup
     .string()

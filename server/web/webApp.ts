@@ -1,7 +1,6 @@
 /** Serves the exported web app. Its shared pages carry tags for messengers' link previews. */
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import type {} from '@fastify/swagger';
 import staticFiles from '@fastify/static';
 import escapeHtml from 'escape-html';
 import type { FastifyReply } from 'fastify';

@@ -37,10 +37,10 @@ function poolOver(engine: Engine): PostgresPool {
 }
 
 export function openEngine({ DATABASE_URL, DATA_DIR }: Config, log: Logger): Promise<Engine> {
-  if (DATABASE_URL === IN_MEMORY) return openEmbedded();
+  if (DATABASE_URL === IN_MEMORY) return openEmbedded(log);
   return DATABASE_URL
     ? openPostgres(DATABASE_URL, log)
-    : openEmbedded(path.join(DATA_DIR, 'database'));
+    : openEmbedded(log, path.join(DATA_DIR, 'database'));
 }
 
 export function kyselyOver(engine: Engine): Db {

@@ -53,4 +53,10 @@ create unlogged table rate_counters (
   hits int not null,
   resets_at timestamptz not null
 );
+
+create unlogged table sweep_pauses (
+  id uuid primary key,
+  name text not null,
+  until timestamptz not null
+);
 `;
