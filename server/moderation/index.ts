@@ -1,5 +1,37 @@
+import * as yup from 'yup';
+import { id } from '@core/fields';
+import { reportSchema } from '@core/moderation/schemas';
+import { pagingFields } from '@core/paging';
 import type { Area } from '../platform/area';
+import { createOnce } from '../platform/http/createOnce';
+import { block, listBlocked, unblock } from './blocks';
+import { fileReport } from './fileReport';
 
 export const moderation: Area = {
-  routes() {},
+  routes(api, site) {
+    const ofUser = { schema: { params: yup.object({ userId: id().required() }) } };
+
+    api.get(
+      '/me/blocks',
+      { schema: { querystring: yup.object(pagingFields) } },
+      ({ viewer, query }) => listBlocked(site.db, viewer.id, query),
+    );
+
+    api.put('/me/blocks/:userId', ofUser, async ({ viewer, params }, reply) => {
+      await site.transact((tx) => block(tx, site.now(), viewer.id, params.userId));
+      return reply.code(204).send();
+    });
+
+    api.delete('/me/blocks/:userId', ofUser, async ({ viewer, params }, reply) => {
+      await site.transact((tx) => unblock(tx, viewer.id, params.userId));
+      return reply.code(204).send();
+    });
+
+    api.post(
+      '/reports',
+      { config: { rate: 'reports' }, schema: { body: reportSchema } },
+      ({ viewer, body }, reply) =>
+        createOnce(site, reply, (tx) => fileReport(tx, site.now(), viewer.id, body)),
+    );
+  },
 };

@@ -38,6 +38,7 @@ create table blocks (
   check (blocker_id <> blocked_id)
 );
 create index on blocks (blocked_id);
+create index on blocks (blocker_id, created_at, blocked_id);
 
 create table stored_replies (
   user_id uuid not null references users on delete cascade,
