@@ -16,6 +16,16 @@ export const POST_NOTICES = ['comment', 'reply', 'like'] as const;
 
 export type NoticeType = (typeof GAME_NOTICES)[number] | (typeof POST_NOTICES)[number] | 'alert';
 
+/** What a player can turn off in Settings. */
+export const NOTICE_TOPICS = ['games', 'reminders', 'alerts', 'messages', 'community'] as const;
+export type NoticeTopic = (typeof NOTICE_TOPICS)[number];
+export type NotificationSettings = Record<NoticeTopic, boolean>;
+
+export function topicOf(type: NoticeType): NoticeTopic {
+  if (type === 'alert') return 'alerts';
+  return POST_NOTICES.some((postType) => postType === type) ? 'community' : 'games';
+}
+
 /** Facts, never anyone's words: titles and names are joined in when read, so erasing them is enough. */
 export interface NoticeDetail {
   /** `change`: the fields that the host edited. */

@@ -40,3 +40,16 @@ export async function notify(
     returning user_id`.execute(tx);
   await publish(tx, { type: 'badge', userIds: rows.map(({ userId }) => userId) });
 }
+
+/** After a game, post or comment is hidden, shown again or deleted: its notices count only while it shows. */
+export async function recountNotices(
+  tx: Tx,
+  { gameId, postId, commentId }: Pick<NewNotice, 'gameId' | 'postId' | 'commentId'>,
+): Promise<void> {
+  const { rows } = await sql<{ userId: string }>`
+    select distinct user_id from notifications
+    where not read and (game_id = ${gameId ?? null} or post_id = ${postId ?? null} or comment_id = ${commentId ?? null})`.execute(
+    tx,
+  );
+  await publish(tx, { type: 'badge', userIds: rows.map(({ userId }) => userId) });
+}

@@ -1,5 +1,5 @@
 import type { Generated, JSONColumnType } from 'kysely';
-import type { NoticeDetail, NoticeType } from '@core/notifications/types';
+import type { NoticeDetail, NoticeTopic, NoticeType } from '@core/notifications/types';
 
 declare module '../platform/database/types' {
   interface Tables {
@@ -16,5 +16,6 @@ declare module '../platform/database/types' {
       read: Generated<boolean>;
       createdAt: Date;
     };
+    notificationSettings: { userId: string; muted: NoticeTopic[] };
   }
 }

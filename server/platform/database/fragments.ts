@@ -26,3 +26,11 @@ export function blockedEitherWay(
   return sql<boolean>`exists (select from blocks
     where (blocker_id = ${one} and blocked_id = ${other}) or (blocker_id = ${other} and blocked_id = ${one}))`;
 }
+
+/** `visibleTo`, for a statement whose viewer is a column too: it looks each row up, and builds no set. */
+export function visibleToColumn(viewerColumn: string, ownerColumn: string): RawBuilder<boolean> {
+  const [viewer, owner] = [sql.ref(viewerColumn), sql.ref(ownerColumn)];
+  return sql<boolean>`(not exists (select from users concealed
+      where concealed.id = ${owner} and (concealed.hidden or concealed.status = 'deleted') and concealed.id <> ${viewer})
+    and not exists (select from blocks where blocker_id = ${viewer} and blocked_id = ${owner}))`;
+}

@@ -15,4 +15,13 @@ create table notifications (
 create index on notifications (user_id, seq desc);
 create index on notifications (user_id) where not read;
 create index on notifications (actor_id);
+create index on notifications (game_id) where not read and game_id is not null;
+create index on notifications (post_id) where not read and post_id is not null;
+create index on notifications (comment_id) where not read and comment_id is not null;
+create index on notifications (created_at);
+
+create table notification_settings (
+  user_id uuid primary key references users on delete cascade,
+  muted text[] not null
+);
 `;

@@ -9,6 +9,7 @@ import { PaperProvider } from 'react-native-paper';
 import { queryClient } from '@/api/cache';
 import { useFreshMe } from '@/api/me';
 import { useMe } from '@/api/session';
+import { useSocket } from '@/api/socket';
 import { ConfirmHost } from '@/components/confirm';
 import { GestureRoot } from '@/components/shell/GestureRoot';
 import { ToastHost } from '@/components/shell/ToastHost';
@@ -25,6 +26,7 @@ void SplashScreen.preventAutoHideAsync();
 /** Work that runs for as long as the app does. */
 function Background(): null {
   useFreshMe();
+  useSocket();
   const userId = useMe()?.id;
   useEffect(() => setCrashUser(userId), [userId]);
   const language = useLanguage();
