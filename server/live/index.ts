@@ -1,7 +1,7 @@
 /** The WebSocket. It holds no state that another server needs: all news arrives as site events. */
 import websocket from '@fastify/websocket';
 import type { FastifyRequest } from 'fastify';
-import type { ServerOptions, WebSocket } from 'ws';
+import type { WebSocket } from 'ws';
 import * as yup from 'yup';
 import { choice, exactText } from '@core/fields';
 import { LANGUAGES } from '@core/language';
@@ -23,6 +23,7 @@ export const MAX_FRAME_BYTES = 128 * 1024;
 export const HEARTBEAT = 30 * SECOND;
 /** A client that ignores the closing handshake holds up a shutdown for this long. */
 const CLOSE_PATIENCE = 2 * SECOND;
+const SOCKET_OPTIONS = { maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_PATIENCE };
 
 /** A browser can set no header on a socket, so both of these travel in its URL. */
 const socketQuery = yup.object({ token: exactText(), lang: choice(LANGUAGES) });
@@ -59,7 +60,7 @@ export const live: Area = {
     };
 
     await api.register(websocket, {
-      options: { maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_PATIENCE } as ServerOptions,
+      options: SOCKET_OPTIONS,
       // A broken or oversized frame is the client's fault, and the library is already closing.
       errorHandler: (error) => site.log.debug({ err: error }, 'socket failed'),
       async preClose() {
