@@ -61,6 +61,8 @@ import users from 'pixelarticons/svg/users.svg';
 import warningDiamond from 'pixelarticons/svg/warning-diamond.svg';
 import wifi from 'pixelarticons/svg/wifi.svg';
 import zap from 'pixelarticons/svg/zap.svg';
+import zoomIn from 'pixelarticons/svg/zoom-in.svg';
+import zoomOut from 'pixelarticons/svg/zoom-out.svg';
 
 export const iconSources = {
   alarmClock,
@@ -125,4 +127,6 @@ export const iconSources = {
   warningDiamond,
   wifi,
   zap,
+  zoomIn,
+  zoomOut,
 };
