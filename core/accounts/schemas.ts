@@ -1,10 +1,10 @@
 import * as yup from 'yup';
 import { exactText, flag, lengthPhrase, text } from '../fields';
-import { visibleLength } from '../text';
+import { foldText, visibleLength } from '../text';
 
 const PASSWORD_LENGTH = { min: 8, max: 128 };
 
-export const emailField = text(0, 254)
+const emailField = text(0, 254)
   .transform((value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value))
   .email({
     en: 'Enter an email address, like name@example.com.',
@@ -17,7 +17,7 @@ const typedPassword = exactText()
   .transform((value: unknown) => (typeof value === 'string' ? value.normalize('NFC') : value))
   .required();
 
-export const newPasswordField = typedPassword.test(
+const newPasswordField = typedPassword.test(
   'length',
   lengthPhrase(PASSWORD_LENGTH.min, PASSWORD_LENGTH.max),
   (value) => {
@@ -41,5 +41,47 @@ export const signInSchema = yup.object({ email: emailField, password: typedPassw
 
 export const refreshSchema = yup.object({ refreshToken: exactText().max(200).required() });
 
+/** The server reads the number; the app only checks that there is one. */
+export const phoneSchema = yup.object({ phone: text(0, 40).required() });
+
+export const phoneCodeSchema = phoneSchema.shape({
+  code: text(0, 40)
+    .matches(/^\d{6}$/, {
+      message: { en: 'Enter the six digits.', ko: '숫자 6자리를 입력해 주세요.' },
+    })
+    .required(),
+  acceptTerms: flag(),
+});
+
+export const resetRequestSchema = yup.object({ email: emailField });
+
+export const newPasswordSchema = yup.object({
+  token: exactText().max(200).required(),
+  password: newPasswordField,
+});
+
+/** `nickname` is the account's own, or null if it has no card. */
+export function deletionSchema(
+  nickname: string | null,
+): yup.ObjectSchema<{ nickname?: string | null }> {
+  return yup.object({
+    nickname: exactText()
+      .nullable()
+      .test(
+        'own',
+        {
+          en: 'Type your nickname to confirm.',
+          ko: '확인을 위해 내 닉네임을 그대로 입력해 주세요.',
+        },
+        (typed) => nickname === null || foldText(typed?.trim() ?? '') === foldText(nickname),
+      ),
+  });
+}
+
+export type PhoneInput = yup.InferType<typeof phoneSchema>;
+export type PhoneCodeInput = yup.InferType<typeof phoneCodeSchema>;
+export type ResetRequestInput = yup.InferType<typeof resetRequestSchema>;
+export type NewPasswordInput = yup.InferType<typeof newPasswordSchema>;
+export type DeletionInput = yup.InferType<ReturnType<typeof deletionSchema>>;
 export type SignUpInput = yup.InferType<typeof signUpSchema>;
 export type SignInInput = yup.InferType<typeof signInSchema>;

@@ -3,6 +3,9 @@ import type { Mini } from '../card/types';
 export const REPORT_TARGETS = ['user', 'post', 'listing', 'game', 'comment', 'message'] as const;
 export type TargetType = (typeof REPORT_TARGETS)[number];
 
+export const DECISIONS = ['hide', 'dismiss', 'undo'] as const;
+export type Decision = (typeof DECISIONS)[number];
+
 export type ReportState = 'open' | 'actioned' | 'dismissed';
 
 /** The reported thing as it was when reported, so that editing or deleting it hides nothing from the moderator. */

@@ -4,7 +4,7 @@ import type { Sweep } from '../platform/sweeps';
 const STORED_REPLY_LIFETIME = 24 * HOUR;
 
 export const dropExpired: Sweep = {
-  name: 'expired tokens, stored replies and rate counters',
+  name: 'expired tokens, codes, links, stored replies and rate counters',
   async run(tx, site) {
     const now = site.now();
     const expired = await tx
@@ -34,6 +34,8 @@ export const dropExpired: Sweep = {
       .deleteFrom('storedReplies')
       .where('createdAt', '<', new Date(now.getTime() - STORED_REPLY_LIFETIME))
       .execute();
+    await tx.deleteFrom('phoneCodes').where('expiresAt', '<=', now).execute();
+    await tx.deleteFrom('resetLinks').where('expiresAt', '<=', now).execute();
     await tx.deleteFrom('rateCounters').where('resetsAt', '<=', now).execute();
   },
 };

@@ -15,9 +15,12 @@ declare module '../platform/database/types' {
       pushToken: string | null;
       createdAt: Date;
       deletedAt: Date | null;
+      eraseAt: Date | null;
     };
     sessions: { id: string; userId: string; createdAt: Date };
     refreshTokens: { hash: string; sessionId: string; expiresAt: Date; rotatedAt: Date | null };
+    phoneCodes: { phoneHash: string; codeHash: string; wrongTries: number; expiresAt: Date };
+    resetLinks: { hash: string; userId: string; expiresAt: Date };
     blocks: { blockerId: string; blockedId: string; createdAt: Date };
     storedReplies: {
       userId: string;

@@ -1,12 +1,15 @@
 import { Command } from 'commander';
 import { OperatorError } from '../platform/config';
 import { demoCommand } from './demo';
+import { moderatorCommand } from './moderator';
+import { resetLinkCommand } from './resetLink';
 import { serveCommand } from './serve';
 
 const program = new Command('courtmate').description(
   'The server of Courtmate, the pickup basketball app.',
 );
-for (const command of [demoCommand, serveCommand]) program.addCommand(command);
+for (const command of [demoCommand, serveCommand, moderatorCommand, resetLinkCommand])
+  program.addCommand(command);
 
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof OperatorError ? error.message : error);

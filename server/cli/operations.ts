@@ -1,6 +1,10 @@
 /** Every command's work on the database, by the name under which it crosses the control socket. */
+import { makeResetLink, setModerator } from '../accounts/operations';
 import type { Operation } from '../platform/operation';
 
-export const OPERATIONS = {} satisfies Record<string, Operation<never, unknown>>;
+export const OPERATIONS = { makeResetLink, setModerator } satisfies Record<
+  string,
+  Operation<never, unknown>
+>;
 
 export type Operations = typeof OPERATIONS;

@@ -3,17 +3,12 @@ import type { ReportInput } from '@core/moderation/schemas';
 import type { ReportedContent } from '@core/moderation/types';
 import { Refusal } from '@core/refusal';
 import { visibleTo } from '../platform/database/fragments';
-import { lockName } from '../platform/database/transactions';
 import type { Tx } from '../platform/database/types';
 import { found } from '../platform/http/api';
+import { isActioned, lockCaseOf } from './cases';
 import { TARGETS } from './targets';
 
 const OWN_THING = { en: 'You cannot report yourself.', ko: '자기 자신은 신고할 수 없어요.' };
-
-/** Reports and decisions about one user take turns, so that their strikes are counted right. */
-export function lockCaseOf(tx: Tx, ownerId: string): Promise<void> {
-  return lockName(tx, `case:${ownerId}`);
-}
 
 /** A block does not stop a report. Reporting the same thing again rewords the report that is still open. */
 export async function fileReport(
@@ -32,6 +27,7 @@ export async function fileReport(
   } = found(await TARGETS[targetType]?.find(tx, targetId, reporterId));
   if (ownerId === reporterId) throw new Refusal('forbidden', OWN_THING);
   await lockCaseOf(tx, ownerId);
+  if (await isActioned(tx, targetId)) throw new Refusal('not_found');
   found(
     await tx
       .selectFrom('users as owner')

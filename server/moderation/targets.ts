@@ -1,4 +1,4 @@
-/** What each kind of reported thing shows to a moderator. */
+/** What each kind of reported thing shows to a moderator, and how it is hidden. */
 import type { ReportedContent, TargetType } from '@core/moderation/types';
 import type { Tx } from '../platform/database/types';
 
@@ -7,6 +7,8 @@ type Sighting = Partial<ReportedContent> & { ownerId: string };
 interface Target {
   /** Undefined if it is gone, hidden, or not for this reporter's eyes. */
   find(tx: Tx, id: string, reporterId: string): Promise<Sighting | undefined>;
+  /** Does nothing if it is gone. */
+  setHidden(tx: Tx, id: string, hidden: boolean, now: Date): Promise<void>;
 }
 
 export const TARGETS: Partial<Record<TargetType, Target>> = {
@@ -24,6 +26,9 @@ export const TARGETS: Partial<Record<TargetType, Target>> = {
         path: `/player/${id}`,
       };
     },
+    async setHidden(tx, id, hidden) {
+      await tx.updateTable('users').set({ hidden }).where('id', '=', id).execute();
+    },
   },
   game: {
     async find(tx, id) {
@@ -34,6 +39,9 @@ export const TARGETS: Partial<Record<TargetType, Target>> = {
         .where('hidden', '=', false)
         .executeTakeFirst();
       return game && { ...game, path: `/game/${id}` };
+    },
+    async setHidden(tx, id, hidden) {
+      await tx.updateTable('games').set({ hidden }).where('id', '=', id).execute();
     },
   },
 };

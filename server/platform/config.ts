@@ -36,6 +36,13 @@ const settingsSchema = yup.object({
   S3_URL: address('http:', 'https:'),
   SMS_WEBHOOK_URL: address('http:', 'https:'),
   SMTP_URL: address('smtp:', 'smtps:'),
+  MAIL_FROM: yup.string().email('must be an email address'),
+  DELIVERY_TIMEOUT_MS: yup
+    .number()
+    .typeError(NOT_POSITIVE)
+    .integer('must be a whole number')
+    .positive(NOT_POSITIVE)
+    .default(10_000),
   MAP_TILE_URL: yup
     .string()
     .matches(

@@ -12,6 +12,7 @@ export const RATES = {
   codesPerNumber: { most: 5, per: HOUR },
   codesPerAddress: { most: 60, per: HOUR },
   resetsPerAccount: { most: 5, per: HOUR },
+  resetsPerAddress: { most: 60, per: HOUR },
   writes: { most: 300, per: MINUTE },
   uploads: { most: 120, per: HOUR },
   courts: { most: 120, per: HOUR },

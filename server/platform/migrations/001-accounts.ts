@@ -10,8 +10,11 @@ create table users (
   is_sample boolean not null default false,
   push_token text,
   created_at timestamptz not null,
-  deleted_at timestamptz
+  deleted_at timestamptz,
+  -- When the erasing job is next due for this deleted account.
+  erase_at timestamptz
 );
+create index on users (erase_at) where erase_at is not null;
 create index users_concealed on users (id) where hidden or status = 'deleted';
 
 create table sessions (
@@ -29,6 +32,20 @@ create table refresh_tokens (
 );
 create index on refresh_tokens (session_id);
 create index on refresh_tokens (expires_at);
+
+create table phone_codes (
+  phone_hash text primary key,
+  code_hash text not null,
+  wrong_tries smallint not null,
+  expires_at timestamptz not null
+);
+
+create table reset_links (
+  hash text primary key,
+  user_id uuid not null references users on delete cascade,
+  expires_at timestamptz not null
+);
+create index on reset_links (user_id);
 
 create table blocks (
   blocker_id uuid not null references users on delete cascade,

@@ -1,17 +1,11 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { signInSchema, signUpSchema } from '@core/accounts/schemas';
-import type { SignInInput } from '@core/accounts/schemas';
-import type { Tokens } from '@core/accounts/types';
-import { useSampleSignIn, useSignIn, useSignUp } from '@/api/auth';
+import { useSampleSignIn } from '@/api/auth';
 import { useSiteInfo } from '@/api/site';
-import type { Write } from '@/api/useWrite';
+import { EmailForm } from '@/components/account/EmailForm';
+import { PhoneForm } from '@/components/account/PhoneForm';
 import { Button } from '@/components/Button';
-import { Field, FieldMessage } from '@/components/forms/Field';
-import { Toggle } from '@/components/forms/Toggle';
-import { useForm } from '@/components/forms/useForm';
-import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
 import { Screen } from '@/components/shell/Screen';
 import { TabStrip } from '@/components/TabStrip';
@@ -25,15 +19,8 @@ export default function SignInScreen(): ReactElement {
   const words = useWords(signInStrings);
   const site = useSiteInfo();
   const [isNew, setIsNew] = useState(false);
-  const [revealed, setRevealed] = useState(false);
-  const [signIn, signUp, sampleSignIn] = [useSignIn(), useSignUp(), useSampleSignIn()];
-  const form = useForm({
-    initialValues: { email: '', password: '', acceptTerms: false },
-    schema: isNew ? signUpSchema : signInSchema,
-    write: (isNew ? signUp : signIn) as Write<SignInInput, Tokens>,
-    fieldOfCode: { account_exists: 'email', bad_credentials: 'password' },
-    onDone: continueOnboarding,
-  });
+  const [byPhone, setByPhone] = useState(false);
+  const sampleSignIn = useSampleSignIn();
 
   return (
     <Screen scroll>
@@ -70,49 +57,15 @@ export default function SignInScreen(): ReactElement {
           { value: true, label: words.signUp },
         ]}
       />
-      <Field
-        {...form.text('email')}
-        label={words.email}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <Field
-        {...form.text('password')}
-        label={words.password}
-        hint={isNew ? words.passwordHint : undefined}
-        secureTextEntry={!revealed}
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-        autoCapitalize="none"
-        autoCorrect={false}
-        onSubmitEditing={form.submit}
-        trailing={
-          <IconButton
-            icon={revealed ? 'eyeOff' : 'eye'}
-            ink="muted"
-            label={revealed ? words.conceal : words.reveal}
-            onPress={() => setRevealed(!revealed)}
-          />
-        }
-      />
-      {isNew && (
-        <Column spacing="xs">
-          <Toggle
-            role="checkbox"
-            label={words.terms}
-            value={form.values.acceptTerms}
-            onChange={(value) => form.set('acceptTerms', value)}
-          />
-          <FieldMessage error={form.errorOf('acceptTerms')} />
-        </Column>
+      {byPhone ? <PhoneForm isNew={isNew} /> : <EmailForm isNew={isNew} />}
+      {site?.phoneSignIn && (
+        <Button
+          small
+          ink="muted"
+          label={byPhone ? words.withEmail : words.withPhone}
+          onPress={() => setByPhone(!byPhone)}
+        />
       )}
-      <Button
-        writes
-        label={isNew ? words.createAccount : words.signIn}
-        busy={form.busy}
-        onPress={form.submit}
-      />
     </Screen>
   );
 }

@@ -1,0 +1,35 @@
+import { MINUTE } from '@core/time';
+import { eraseAccounts } from '../accounts/erase';
+import { eraseCourts } from '../courts/erase';
+import { eraseModeration } from '../moderation/erase';
+import type { Sweep } from '../platform/sweeps';
+import { erasePlayers } from '../players/erase';
+import { eraseRatings } from '../ratings/erase';
+
+const ERASERS = [eraseRatings, eraseCourts, eraseModeration, erasePlayers, eraseAccounts];
+
+/** A request admitted just before the deletion may write after the first pass. By the second, none is left. */
+const SECOND_PASS_AFTER = 10 * MINUTE;
+
+export const eraseDeleted: Sweep = {
+  name: 'erase deleted accounts',
+  async run(tx, site) {
+    const now = site.now();
+    const due = await tx
+      .selectFrom('users')
+      .select(['id', 'deletedAt'])
+      .where('eraseAt', '<=', now)
+      .orderBy('eraseAt')
+      .limit(1)
+      .executeTakeFirst();
+    if (!due) return false;
+    for (const erase of ERASERS) await erase(tx, due.id);
+    const secondPass = new Date(Number(due.deletedAt) + SECOND_PASS_AFTER);
+    await tx
+      .updateTable('users')
+      .set({ eraseAt: secondPass > now ? secondPass : null })
+      .where('id', '=', due.id)
+      .execute();
+    return true;
+  },
+};

@@ -1,0 +1,6 @@
+import type { Phrase } from '@core/language';
+
+export interface LegalSection {
+  heading: Phrase;
+  points: Phrase[];
+}
