@@ -26,7 +26,8 @@ export const AREAS: Area[] = [
   chat,
   notifications,
   moderation,
-  media,
+  // Before media, whose sweep then removes the erased photos in the same pass.
   deletion,
+  media,
   demo,
 ];

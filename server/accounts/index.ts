@@ -43,7 +43,7 @@ export const accounts: Area = {
     );
 
     const mailing = new Set<Promise<void>>();
-    api.addHook('onClose', async () => void (await Promise.all(mailing)));
+    api.addHook('onClose', () => Promise.all(mailing));
     api.post(
       '/auth/password/request',
       {

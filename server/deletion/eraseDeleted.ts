@@ -1,12 +1,22 @@
 import { MINUTE } from '@core/time';
 import { eraseAccounts } from '../accounts/erase';
 import { eraseCourts } from '../courts/erase';
+import { eraseMarket } from '../market/erase';
+import { eraseMedia } from '../media/erase';
 import { eraseModeration } from '../moderation/erase';
 import type { Sweep } from '../platform/sweeps';
 import { erasePlayers } from '../players/erase';
 import { eraseRatings } from '../ratings/erase';
 
-const ERASERS = [eraseRatings, eraseCourts, eraseModeration, erasePlayers, eraseAccounts];
+const ERASERS = [
+  eraseRatings,
+  eraseMarket,
+  eraseMedia,
+  eraseCourts,
+  eraseModeration,
+  erasePlayers,
+  eraseAccounts,
+];
 
 /** A request admitted just before the deletion may write after the first pass. By the second, none is left. */
 const SECOND_PASS_AFTER = 10 * MINUTE;
