@@ -1,11 +1,12 @@
 /** What each kind of reported thing shows to a moderator, and how it is hidden. */
 import type { ReportedContent, TargetType } from '@core/moderation/types';
+import { setListingHidden } from '../market/changeListings';
 import type { Tx } from '../platform/database/types';
 
 type Sighting = Partial<ReportedContent> & { ownerId: string };
 
 interface Target {
-  /** Undefined if it is gone, hidden, or not for this reporter's eyes. */
+  /** Undefined if it is gone, or not for this reporter's eyes. */
   find(tx: Tx, id: string, reporterId: string): Promise<Sighting | undefined>;
   /** Does nothing if it is gone. */
   setHidden(tx: Tx, id: string, hidden: boolean, now: Date): Promise<void>;
@@ -30,13 +31,23 @@ export const TARGETS: Partial<Record<TargetType, Target>> = {
       await tx.updateTable('users').set({ hidden }).where('id', '=', id).execute();
     },
   },
+  listing: {
+    async find(tx, id) {
+      const listing = await tx
+        .selectFrom('listings')
+        .select(['sellerId as ownerId', 'title', 'description as body', 'photos as images'])
+        .where('id', '=', id)
+        .executeTakeFirst();
+      return listing && { ...listing, path: `/listing/${id}` };
+    },
+    setHidden: setListingHidden,
+  },
   game: {
     async find(tx, id) {
       const game = await tx
         .selectFrom('games')
         .select(['hostId as ownerId', 'title', 'note as body'])
         .where('id', '=', id)
-        .where('hidden', '=', false)
         .executeTakeFirst();
       return game && { ...game, path: `/game/${id}` };
     },

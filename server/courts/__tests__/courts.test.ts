@@ -114,15 +114,13 @@ test('a player adds a court once, and a guest or an account with no card cannot'
   expect(Object.keys(body.error.fields).sort()).toEqual(['lat', 'lng', 'name']);
 });
 
-test('erasing a player removes their unused courts and unlinks the rest', async () => {
+test('erasing a player keeps their courts, unlinked', async () => {
   const player = await server.newPlayer();
-  const used = await server.must(player, 'POST /courts', { name: 'Used', ...SEOUL });
-  await server.must(player, 'POST /courts', { name: 'Unused', ...SEOUL });
-  await server.newGame(await server.newPlayer(), { courtId: used.id });
+  await server.must(player, 'POST /courts', { name: 'Riverside', ...SEOUL });
   await server.site.transact((tx) => eraseCourts(tx, player.id));
   expect(
     await server.site.db.selectFrom('courts').select(['name', 'createdById']).execute(),
-  ).toEqual([{ name: 'Used', createdById: null }]);
+  ).toEqual([{ name: 'Riverside', createdById: null }]);
 });
 
 test('the demo has thirty courts however often it starts, several of them near its first area', async () => {

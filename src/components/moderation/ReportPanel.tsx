@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Report } from '@core/moderation/types';
@@ -10,13 +11,16 @@ import { STROKE, colors, gap } from '@/theme';
 import { TextLink } from '../account/TextLink';
 import { AuthorChip } from '../card/PlayerLine';
 import { Column, Panel, Row } from '../Layout';
+import { Photo } from '../photos/Photo';
+import { PhotoViewer } from '../photos/PhotoViewer';
 import { Tag } from '../Tag';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { ReportActions } from './ReportActions';
 
 export function ReportPanel({ report }: { report: Report }): ReactElement {
   const words = useWords(moderationStrings);
-  const { title, body, path } = report.content;
+  const { title, body, images, path } = report.content;
   return (
     <Panel spacing="md" role="article">
       <Row wrap>
@@ -41,6 +45,7 @@ export function ReportPanel({ report }: { report: Report }): ReactElement {
         )}
         {title ? <Text variant="strong">{title}</Text> : null}
         {body ? <Text selectable>{body}</Text> : null}
+        {images.length > 0 && <ReportedPhotos urls={images} />}
         {path && report.state !== 'actioned' ? (
           <TextLink label={words.view} onPress={() => router.push(path)} />
         ) : null}
@@ -50,6 +55,24 @@ export function ReportPanel({ report }: { report: Report }): ReactElement {
   );
 }
 
+function ReportedPhotos({ urls }: { urls: string[] }): ReactElement {
+  const words = useWords(moderationStrings);
+  const [viewing, setViewing] = useState<number | null>(null);
+  return (
+    <Row wrap>
+      {urls.map((url, index) => (
+        <Tappable key={url} label={words.photo(index + 1)} onPress={() => setViewing(index)}>
+          <Photo thumbnail url={url} style={styles.photo} />
+        </Tappable>
+      ))}
+      {viewing !== null && (
+        <PhotoViewer urls={urls} start={viewing} onClose={() => setViewing(null)} />
+      )}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
+  photo: { width: 88, height: 88 },
   quote: { borderLeftWidth: STROKE, borderColor: colors.edge, paddingLeft: gap.md },
 });
