@@ -21,6 +21,13 @@ export const NOTICE_TOPICS = ['games', 'reminders', 'alerts', 'messages', 'commu
 export type NoticeTopic = (typeof NOTICE_TOPICS)[number];
 export type NotificationSettings = Record<NoticeTopic, boolean>;
 
+/** Every topic is on until it is muted. */
+export function settingsMuting(muted: NoticeTopic[]): NotificationSettings {
+  return Object.fromEntries(
+    NOTICE_TOPICS.map((topic) => [topic, !muted.includes(topic)]),
+  ) as NotificationSettings;
+}
+
 export function topicOf(type: NoticeType): NoticeTopic {
   if (type === 'alert') return 'alerts';
   return POST_NOTICES.some((postType) => postType === type) ? 'community' : 'games';
@@ -32,8 +39,6 @@ export interface NoticeDetail {
   changed?: string[];
   /** `waitlist_move`: where the player landed. `removal`: where they were. */
   state?: 'approved' | 'pending' | 'waitlisted';
-  /** `like`: how many players this notice stands for. */
-  count?: number;
 }
 
 export interface Notice extends NoticeDetail {
@@ -45,6 +50,10 @@ export interface Notice extends NoticeDetail {
   gameId: string | null;
   postId: string | null;
   commentId: string | null;
-  /** The title of the game or post. */
+  /** The title of the game or post. Null on the cancellation of a game that can no longer be shown. */
   title: string | null;
+  /** When the game starts. */
+  startAt: string | null;
+  /** `like`: one notice stands for all the likes of its post, and this is how many there are. */
+  count: number | null;
 }

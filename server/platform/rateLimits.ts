@@ -19,6 +19,7 @@ export const RATES = {
   posts: { most: 30, per: 10 * MINUTE },
   comments: { most: 120, per: 10 * MINUTE },
   messages: { most: 240, per: MINUTE },
+  readMarks: { most: 600, per: MINUTE },
   reports: { most: 60, per: HOUR },
 } as const;
 

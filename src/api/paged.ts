@@ -14,6 +14,8 @@ interface PagedOptions {
   enabled?: boolean;
   meta?: Record<string, unknown>;
   staleTime?: number;
+  refetchOnWindowFocus?: boolean;
+  refetchOnReconnect?: boolean;
 }
 
 export function usePaged<Item, Extra = unknown>({

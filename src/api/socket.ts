@@ -6,18 +6,15 @@ import type { DownFrame, DownFrames, UpFrame } from '@core/live/frames';
 import { SECOND } from '@core/time';
 import { serverUrl } from '@/device/serverAddress';
 import { currentLanguage, useLanguage } from '@/i18n/language';
-import { useBadges } from './badges';
 import { queryClient } from './cache';
 import { api } from './client';
 import { reloadMe } from './me';
 import { useIsOnline } from './online';
-import { currentTokens, useMe } from './session';
+import { currentMe, currentTokens, useMe } from './session';
 import { SocketLink } from './socketLink';
 
 /** A guest has no socket, so the game on their screen is asked for again this often. */
 const GUEST_REFRESH = 15 * SECOND;
-/** What frames keep current, and is therefore read again after a break. */
-const LIVE_QUERIES = ['me', 'game', 'games', 'conversations', 'notifications'];
 
 type SocketEvents = DownFrames & { open: undefined };
 type SocketEvent = DownFrame | { type: 'open'; data: undefined };
@@ -66,15 +63,24 @@ function watch(gameId: string | null): void {
   sendFrame({ type: 'game.watch', data: { gameId } });
 }
 
+let openedBefore = false;
+
+// The badges that follow each opening reload their lists. At launch, the rest has only just been asked for.
 onSocket('open', () => {
   if (watchedGameId) watch(watchedGameId);
-  for (const key of LIVE_QUERIES) reload(key);
+  for (const key of openedBefore ? ['game', 'games', 'me'] : ['game']) reload(key);
+  openedBefore = true;
 });
 onSocket('game.updated', ({ gameId }) => {
   reload('game', gameId);
   reload('games');
 });
-onSocket('badge.count', (badges) => useBadges.setState(badges));
+onSocket('badge.count', () => {
+  reload('notifications');
+  reload('conversations');
+});
+// Another's message is followed by new badges; one's own is not.
+onSocket('message.new', ({ senderId }) => senderId === currentMe()?.id && reload('conversations'));
 onSocket('account.updated', () => void reloadMe());
 
 /** Mounted once, at the root. */
@@ -83,7 +89,6 @@ export function useSocket(): void {
   const online = useIsOnline();
   const language = useLanguage();
 
-  useEffect(() => () => useBadges.setState(useBadges.getInitialState()), [userId]);
   useEffect(() => {
     if (!userId || !online) return undefined;
     link.wake();

@@ -14,6 +14,7 @@ create table notifications (
 );
 create index on notifications (user_id, seq desc);
 create index on notifications (user_id) where not read;
+create unique index on notifications (user_id, post_id) where type = 'like';
 create index on notifications (actor_id);
 create index on notifications (game_id) where not read and game_id is not null;
 create index on notifications (post_id) where not read and post_id is not null;

@@ -11,6 +11,7 @@ import { useFreshMe } from '@/api/me';
 import { useMe } from '@/api/session';
 import { useSocket } from '@/api/socket';
 import { ConfirmHost } from '@/components/confirm';
+import { usePushes } from '@/components/notifications/usePushes';
 import { GestureRoot } from '@/components/shell/GestureRoot';
 import { ToastHost } from '@/components/shell/ToastHost';
 import { setCrashUser, startCrashReports } from '@/device/crashReports';
@@ -27,6 +28,7 @@ void SplashScreen.preventAutoHideAsync();
 function Background(): null {
   useFreshMe();
   useSocket();
+  usePushes();
   const userId = useMe()?.id;
   useEffect(() => setCrashUser(userId), [userId]);
   const language = useLanguage();
