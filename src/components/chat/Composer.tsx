@@ -36,7 +36,7 @@ export function Composer({ conversationId, onSend }: ComposerProps): ReactElemen
   const input = useRef<TextInput>(null);
   const draft = useDrafts((drafts) => drafts[conversationId] ?? '');
   const setDraft = (text: string): void =>
-    useDrafts.setState({ [conversationId]: text || undefined });
+    void useDrafts.setState({ [conversationId]: text || undefined });
 
   const online = useIsOnline();
   const suspended = useMe()?.status === 'suspended';
