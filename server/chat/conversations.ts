@@ -27,6 +27,8 @@ const position = yup.object({ at: instant().required(), id: id().required() });
 const subjectJson = sql`case conversations.subject_type
   when 'game' then (select json_build_object('title', title, 'startAt', ${isoTime('start_at')})
     from games where games.id = conversations.subject_id and not hidden)
+  when 'listing' then (select json_build_object('title', title, 'priceKrw', price_krw, 'state', state)
+    from listings where listings.id = conversations.subject_id and state <> 'hidden')
   end`;
 
 /** `narrowing` filters, and may order and limit, the viewer's rows of `conversation_members`. */
@@ -96,7 +98,7 @@ async function requireReachable(tx: Tx, viewerId: string, userId: string): Promi
   if (!visible) throw new Refusal('not_found');
 }
 
-/** So that nobody can hang a chat on a stranger's listing, and pose as its seller's contact. */
+/** The subject is shown to both as what they are talking about, so it must concern one of them. */
 async function requireTheirSubject(
   tx: Tx,
   pair: string[],

@@ -3,8 +3,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Conversation } from '@core/chat/types';
+import { listingStateNames } from '@core/market/names';
+import { priceInWords } from '@core/market/price';
 import { chatStrings } from '@/i18n/chat';
-import { useFormats } from '@/i18n/formats';
+import { formatsFor } from '@/i18n/formats';
+import { useLanguage } from '@/i18n/language';
 import { useWords } from '@/i18n/strings';
 import { gap } from '@/theme';
 import { Icon } from '../Icon';
@@ -35,7 +38,7 @@ export function SubjectLine({ conversation }: SubjectProps): ReactElement | null
 
 export function SubjectLink({ conversation }: SubjectProps): ReactElement | null {
   const words = useWords(chatStrings);
-  const formats = useFormats();
+  const language = useLanguage();
   const { subjectType, subjectId, subject } = conversation;
   if (subjectType === 'direct') return null;
   if (!subject) {
@@ -49,9 +52,9 @@ export function SubjectLink({ conversation }: SubjectProps): ReactElement | null
   const { title, startAt, priceKrw, state = 'active' } = subject;
   const facts = [
     words[subjectType],
-    startAt && formats.dayAndClock(startAt),
-    priceKrw !== undefined && (priceKrw === 0 ? words.free : formats.won(priceKrw)),
-    state !== 'active' && words[state],
+    startAt && formatsFor(language).dayAndClock(startAt),
+    priceKrw !== undefined && priceInWords(priceKrw, language),
+    state !== 'active' && listingStateNames[state][language],
   ];
   return (
     <Tappable

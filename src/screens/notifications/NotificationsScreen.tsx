@@ -37,16 +37,16 @@ function NoticeList(): ReactElement {
   const words = useWords(notificationStrings);
   const { goHome } = useWords(commonStrings);
   const query = useNotices();
-  const { data, dataUpdatedAt } = query;
   const seen = useIsSeen() && query.isFetchedAfterMount;
+  const unreadIds = itemsOf(query.data).flatMap(({ id, read }) => (read ? [] : id));
   const [freshIds, setFreshIds] = useState<string[]>([]);
+  const justFound = seen ? unreadIds.filter((id) => !freshIds.includes(id)) : [];
+  if (justFound.length > 0) setFreshIds([...freshIds, ...justFound]);
 
+  const hasUnread = unreadIds.length > 0;
   useEffect(() => {
-    if (!seen) return;
-    const unreadIds = itemsOf(data).flatMap(({ id, read }) => (read ? [] : id));
-    setFreshIds((ids) => [...ids, ...unreadIds]);
-    if (unreadIds.length > 0 || useBadges.getState().notifications > 0) markNoticesRead();
-  }, [seen, data, dataUpdatedAt]);
+    if (seen && (hasUnread || useBadges.getState().notifications > 0)) markNoticesRead();
+  }, [seen, hasUnread, query.dataUpdatedAt]);
 
   return (
     <PagedList
