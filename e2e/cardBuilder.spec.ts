@@ -1,3 +1,4 @@
+import { plainImage } from '@testing/photos';
 import { TEST_PASSWORD } from '@testing/testSite';
 import { expect, test } from './fixtures';
 
@@ -27,7 +28,10 @@ test('Acceptance check 1: Card setup', async ({ openApp }) => {
   await expect(card(page).getByText('70', { exact: true })).toBeVisible();
 });
 
-test('a taken nickname shows while typing, and a refused save keeps everything', async ({ server, openApp }) => {
+test('a taken nickname shows while typing, and a refused save keeps everything', async ({
+  server,
+  openApp,
+}) => {
   await server.newPlayer({ nickname: 'Hooper' });
   const page = await openApp(await server.newAccount(), '/card-builder');
   const nickname = page.getByRole('textbox', { name: 'Nickname' });
@@ -44,7 +48,10 @@ test('a taken nickname shows while typing, and a refused save keeps everything',
   await expect(page.getByText('That nickname is free.')).toBeVisible();
 });
 
-test('a sixteenth Hangul syllable completes while it is being composed', async ({ server, openApp }) => {
+test('a sixteenth Hangul syllable completes while it is being composed', async ({
+  server,
+  openApp,
+}) => {
   const account = await server.newAccount();
   const page = await openApp(account, '/card-builder');
   await page.getByRole('textbox', { name: 'Nickname' }).fill('가'.repeat(15));
@@ -75,11 +82,20 @@ test('a half-built card survives closing the app', async ({ server, openApp }) =
   await expect(page.getByRole('radio', { name: 'Ponytail' })).toBeChecked();
 });
 
-test('five answers fill in the sliders, and the level changes only if the player agrees', async ({ server, openApp }) => {
+test('five answers fill in the sliders, and the level changes only if the player agrees', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(await server.newAccount(), '/card-builder');
   await openTab(page, 'Skills');
   await button(page, 'Help me rate myself').click();
-  const answers = ['I am just starting', '2 or 3', 'I often lose the ball', 'On the bench already', 'I am not always sure'];
+  const answers = [
+    'I am just starting',
+    '2 or 3',
+    'I often lose the ball',
+    'On the bench already',
+    'I am not always sure',
+  ];
   for (const answer of answers) await button(page, answer).click();
   await button(page, 'See my sliders').click();
   await expect(button(page, 'See my sliders')).toBeHidden();
@@ -90,4 +106,30 @@ test('five answers fill in the sliders, and the level changes only if the player
   await button(nudge, 'Use Beginner').click();
   await expect(card(page)).toHaveAccessibleName(/Beginner/);
   await expect(nudge).toBeHidden();
+});
+
+test('a bad image is refused and nothing is lost, and a good one goes on the card', async ({
+  server,
+  openApp,
+}) => {
+  const account = await server.newAccount();
+  const page = await openApp(account, '/card-builder');
+  const choose = async (buffer) => {
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Add a photo').click();
+    await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
+  };
+  await page.getByRole('textbox', { name: 'Nickname' }).fill('pictured');
+  await openTab(page, 'Look');
+  await choose(Buffer.from('not an image'));
+  await expect(page.getByRole('alert')).toContainText(/cannot be read/);
+
+  await choose(await plainImage(900, 1200).jpeg().toBuffer());
+  await expect(card(page).locator('img')).toBeVisible();
+  await button(page, 'Save card').click();
+  await expect(page).toHaveURL('/');
+  expect(await server.must(null, `GET /players/${account.id}`)).toMatchObject({
+    nickname: 'pictured',
+    photoUrl: expect.stringMatching(/^\/uploads\//),
+  });
 });

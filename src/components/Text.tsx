@@ -14,7 +14,10 @@ export interface TextProps extends NativeTextProps {
 }
 
 const variants = StyleSheet.create(typeStyles);
-const styles = StyleSheet.create({ center: { textAlign: 'center' }, grow: { flex: 1 } });
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  grow: { flex: 1, minWidth: 0 },
+});
 
 export function Text({
   variant = 'body',

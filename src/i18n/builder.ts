@@ -8,11 +8,17 @@ export const builderStrings = {
   skills: { en: 'Skills', ko: '능력치' },
   look: { en: 'Look', ko: '외모' },
   save: { en: 'Save card', ko: '카드 저장' },
-  saved: { en: (overall: number) => `Card saved. Overall ${overall}.`, ko: (overall: number) => `카드를 저장했어요. 종합 ${overall}` },
+  saved: {
+    en: (overall: number) => `Card saved. Overall ${overall}.`,
+    ko: (overall: number) => `카드를 저장했어요. 종합 ${overall}`,
+  },
   resumed: { en: 'These changes are not saved yet.', ko: '아직 저장하지 않은 수정 내용이에요.' },
   revert: { en: 'Undo them', ko: '되돌리기' },
   nickname: { en: 'Nickname', ko: '닉네임' },
-  nicknameHint: { en: '2 to 16 characters. Other players see it.', ko: '2~16자. 다른 선수들에게 보여요.' },
+  nicknameHint: {
+    en: '2 to 16 characters. Other players see it.',
+    ko: '2~16자. 다른 선수들에게 보여요.',
+  },
   nicknameFree: { en: 'That nickname is free.', ko: '쓸 수 있는 닉네임이에요.' },
   level: { en: 'Skill level', ko: '레벨' },
   position: { en: 'Position', ko: '포지션' },
@@ -20,9 +26,15 @@ export const builderStrings = {
   toSkills: { en: 'Next: rate your skills', ko: '다음: 능력치 정하기' },
   toLook: { en: 'Next: pick your look', ko: '다음: 외모 꾸미기' },
   help: { en: 'Help me rate myself', ko: '질문으로 능력치 정하기' },
-  step: { en: (step: number, of: number) => `Question ${step} of ${of}`, ko: (step: number, of: number) => `질문 ${step}/${of}` },
+  step: {
+    en: (step: number, of: number) => `Question ${step} of ${of}`,
+    ko: (step: number, of: number) => `질문 ${step}/${of}`,
+  },
   previous: { en: 'Previous question', ko: '이전 질문' },
-  filled: { en: 'Your sliders are filled in. Move any that feel wrong.', ko: '능력치를 채웠어요. 다르다 싶은 건 직접 조절해 주세요.' },
+  filled: {
+    en: 'Your sliders are filled in. Move any that feel wrong.',
+    ko: '능력치를 채웠어요. 다르다 싶은 건 직접 조절해 주세요.',
+  },
   done: { en: 'See my sliders', ko: '능력치 보기' },
   suggestion: {
     en: (level: string, playstyle: string) => `Your numbers look like: ${level}, ${playstyle}.`,
@@ -32,6 +44,22 @@ export const builderStrings = {
   farOff: {
     en: (level: string) => `These numbers are more usual at ${level}. It's your call.`,
     ko: (level: string) => `이 능력치는 보통 ${level}에 가까워요. 선택은 자유예요.`,
+  },
+  photo: { en: 'Photo (optional)', ko: '사진 (선택)' },
+  photoHint: {
+    en: "A photo takes your character's place.",
+    ko: '사진을 넣으면 캐릭터 대신 보여요.',
+  },
+  photoShown: {
+    en: 'Remove it to show your character again.',
+    ko: '사진을 빼면 다시 캐릭터가 보여요.',
+  },
+  addPhoto: { en: 'Add a photo', ko: '사진 넣기' },
+  changePhoto: { en: 'Change photo', ko: '사진 바꾸기' },
+  removePhoto: { en: 'Remove photo', ko: '사진 빼기' },
+  uploading: {
+    en: (percent: number) => `Uploading ${percent}%`,
+    ko: (percent: number) => `올리는 중 ${percent}%`,
   },
   shuffle: { en: 'Surprise me', ko: '랜덤으로 꾸미기' },
   skin: { en: 'Skin tone', ko: '피부색' },

@@ -27,18 +27,23 @@ export const profileStrings = {
   showFront: { en: 'Flip back', ko: '앞면 보기' },
   edit: { en: 'Edit card', ko: '카드 수정' },
   myGames: { en: 'My games', ko: '내 게임' },
-  signOut: { en: 'Sign out', ko: '로그아웃' },
+  settings: { en: 'Settings', ko: '설정' },
   compare: { en: 'Compare', ko: '비교하기' },
   compareTitle: { en: 'Compared with my card', ko: '내 카드와 비교' },
   me: { en: 'Me', ko: '나' },
   overall: { en: 'Overall', ko: '종합' },
   shareImage: { en: 'Share as an image', ko: '이미지로 공유' },
   shareLink: { en: 'Share a link', ko: '링크로 공유' },
-  imageFailed: { en: 'Could not make the image. Try again.', ko: '이미지를 만들지 못했어요. 다시 시도해 주세요.' },
+  imageFailed: {
+    en: 'Could not make the image. Try again.',
+    ko: '이미지를 만들지 못했어요. 다시 시도해 주세요.',
+  },
   feltTitle: { en: 'Only you can see this', ko: '나에게만 보여요' },
   felt: {
-    en: (level: string) => `Most of your co-players felt you play closer to ${level}. Games there may be more fun.`,
-    ko: (level: string) => `함께 뛴 선수 대부분이 ${level}에 더 가깝다고 느꼈어요. 그 레벨의 게임이 더 재미있을 수 있어요.`,
+    en: (level: string) =>
+      `Most of your co-players felt you play closer to ${level}. Games there may be more fun.`,
+    ko: (level: string) =>
+      `함께 뛴 선수 대부분이 ${level}에 더 가깝다고 느꼈어요. 그 레벨의 게임이 더 재미있을 수 있어요.`,
   },
   changeLevel: { en: 'Review my level', ko: '내 레벨 살펴보기' },
 } satisfies Strings;

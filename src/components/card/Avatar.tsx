@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { Mini } from '@core/card/types';
+import { thumbnailOf } from '@core/media/photos';
 import { onServer } from '@/api/client';
 import { TOUCH_SIZE } from '@/theme';
 import { artColors } from '@/theme/spriteColors';
@@ -26,7 +27,7 @@ export function Avatar({ player, size = TOUCH_SIZE }: AvatarProps): ReactElement
       </Svg>
       {photoUrl ? (
         <Image
-          source={onServer(photoUrl)}
+          source={onServer(thumbnailOf(photoUrl))}
           recyclingKey={photoUrl}
           alt=""
           style={StyleSheet.absoluteFill}

@@ -19,19 +19,36 @@ interface CardArtProps {
 }
 
 /** The player on a court, as wide as its parent. A photo takes their place once it has loaded. */
-export const CardArt = memo(function CardArt({ look, playstyle, frame, photoUrl, height }: CardArtProps) {
-  const court = useMemo(() => courtShapes(frame), [frame]);
+export const CardArt = memo(function CardArt({
+  look,
+  playstyle,
+  frame,
+  photoUrl,
+  height,
+}: CardArtProps) {
   const figure = useMemo(() => figureOf(look, playstyle), [look, playstyle]);
   const { left, top, width } = COURT_BOX;
   return (
     <View style={[styles.window, { height }]}>
-      <Svg width="100%" height={height} viewBox={`${left} ${top} ${width} ${COURT_BOX.height}`} preserveAspectRatio="xMidYMid slice">
-        <Shapes shapes={court} />
+      <Svg
+        width="100%"
+        height={height}
+        viewBox={`${left} ${top} ${width} ${COURT_BOX.height}`}
+        preserveAspectRatio="xMidYMid slice"
+      >
+        <Shapes shapes={courtShapes(frame)} />
         <G transform={`translate(0 ${-figure.rise})`}>
           <Shapes shapes={figure.shapes} />
         </G>
       </Svg>
-      {photoUrl ? <Image source={onServer(photoUrl)} alt="" contentPosition={FACE} style={StyleSheet.absoluteFill} /> : null}
+      {photoUrl ? (
+        <Image
+          source={onServer(photoUrl)}
+          alt=""
+          contentPosition={FACE}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 });

@@ -19,17 +19,32 @@ const CORNERS = [
   { bottom: 0, right: 0 },
 ];
 
-export function CardFrame({ frame, children, style, ...props }: ViewProps & { frame: Frame }): ReactElement {
+function Ornaments({ frame }: { frame: Frame }): ReactElement {
   const { metal, shadow } = frameColors[frame];
   const { stud, innerLine } = ORNAMENTS[frame];
+  const studStyle = { width: stud, height: stud, backgroundColor: metal };
+  return (
+    <>
+      {innerLine && <View style={[styles.innerLine, { borderColor: shadow }]} />}
+      {CORNERS.map((corner, index) => (
+        <View key={index} style={[styles.stud, corner, studStyle]} />
+      ))}
+    </>
+  );
+}
+
+export function CardFrame({
+  frame,
+  children,
+  style,
+  ...props
+}: ViewProps & { frame: Frame }): ReactElement {
+  const { metal, shadow } = frameColors[frame];
   return (
     <View {...props} style={styles.whole}>
       <View style={[styles.shadow, { backgroundColor: shadow }]} />
       <View style={[styles.face, { borderColor: metal }, style]}>
-        {innerLine && <View style={[styles.innerLine, { borderColor: shadow }]} />}
-        {CORNERS.map((corner, index) => (
-          <View key={index} style={[styles.stud, corner, { width: stud, height: stud, backgroundColor: metal }]} />
-        ))}
+        <Ornaments frame={frame} />
         {children}
       </View>
     </View>
@@ -39,7 +54,20 @@ export function CardFrame({ frame, children, style, ...props }: ViewProps & { fr
 const styles = StyleSheet.create({
   whole: { flexGrow: 1, paddingRight: gap.xs, paddingBottom: gap.xs },
   shadow: { position: 'absolute', top: gap.xs, left: gap.xs, right: 0, bottom: 0 },
-  face: { flexGrow: 1, borderWidth: 3, padding: gap.md, gap: gap.sm, backgroundColor: colors.panel },
-  innerLine: { position: 'absolute', top: STROKE, left: STROKE, right: STROKE, bottom: STROKE, borderWidth: 1 },
+  face: {
+    flexGrow: 1,
+    borderWidth: 3,
+    padding: gap.md,
+    gap: gap.sm,
+    backgroundColor: colors.panel,
+  },
+  innerLine: {
+    position: 'absolute',
+    top: STROKE,
+    left: STROKE,
+    right: STROKE,
+    bottom: STROKE,
+    borderWidth: 1,
+  },
   stud: { position: 'absolute' },
 });

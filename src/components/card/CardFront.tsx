@@ -23,7 +23,13 @@ import { Overall } from './Overall';
 /** Four screen pixels to each of the art's. */
 const ART_HEIGHT = 224;
 
-export function CardFront({ player, countFrom }: { player: Player; countFrom?: number }): ReactElement {
+export function CardFront({
+  player,
+  countFrom,
+}: {
+  player: Player;
+  countFrom?: number;
+}): ReactElement {
   const language = useLanguage();
   const words = useWords(cardStrings);
   const { nickname, card, photoUrl, confirmed } = player;
@@ -31,15 +37,32 @@ export function CardFront({ player, countFrom }: { player: Player; countFrom?: n
   const badges = badgesOf(player).flatMap(({ kind, reached }) =>
     reached ? [<Badge key={kind} kind={kind} milestone={reached} earned />] : [],
   );
-  const vouchers = (attribute: Attribute): ReactElement => <Vouchers count={confirmed.attributes[attribute]} />;
+  const vouchers = (attribute: Attribute): ReactElement => (
+    <Vouchers count={confirmed.attributes[attribute]} />
+  );
 
   return (
-    <CardFrame frame={frame} accessible role="img" aria-label={cardSentence(language, nickname, card, player)}>
+    <CardFrame
+      frame={frame}
+      accessible
+      role="img"
+      aria-label={cardSentence(language, nickname, card, player)}
+    >
       <View>
-        <CardArt look={card.look} playstyle={card.playstyle} frame={frame} photoUrl={photoUrl} height={ART_HEIGHT} />
+        <CardArt
+          look={card.look}
+          playstyle={card.playstyle}
+          frame={frame}
+          photoUrl={photoUrl}
+          height={ART_HEIGHT}
+        />
         <Column spacing="xs" style={[styles.corner, photoUrl !== null && styles.plate]}>
-          <Overall value={card.overall} size={card.overall < 100 ? 48 : 36} countFrom={countFrom} />
-          <Text variant="mark" maxFontSizeMultiplier={1} style={{ color: frameColors[frame].metal }}>
+          <Overall value={card.overall} countFrom={countFrom} />
+          <Text
+            variant="mark"
+            maxFontSizeMultiplier={1}
+            style={{ color: frameColors[frame].metal }}
+          >
             OVR
           </Text>
           <PositionTag position={card.position} />
@@ -55,7 +78,10 @@ export function CardFront({ player, countFrom }: { player: Player; countFrom?: n
           <Text variant="label">{playstyleNames[card.playstyle][language]}</Text>
         </Row>
       </Row>
-      <AttributeBars attributes={card} after={Object.keys(confirmed.attributes).length > 0 ? vouchers : undefined} />
+      <AttributeBars
+        attributes={card}
+        after={Object.keys(confirmed.attributes).length > 0 ? vouchers : undefined}
+      />
       {confirmed.level > 0 && (
         <Row spacing="xs">
           <Icon name="check" color="green" size={18} />
@@ -89,9 +115,22 @@ function Vouchers({ count }: { count: number | undefined }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: 0, left: 0, alignItems: 'flex-start', padding: gap.sm, paddingTop: gap.xs },
+  corner: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    alignItems: 'flex-start',
+    padding: gap.sm,
+    paddingTop: gap.xs,
+  },
   plate: { backgroundColor: colors.panel },
   name: { flexShrink: 1, maxWidth: '100%' },
   vouchers: { width: 40, paddingLeft: 2 },
-  badges: { columnGap: gap.md, rowGap: gap.xs, paddingTop: gap.sm, borderTopWidth: 1, borderColor: colors.line },
+  badges: {
+    columnGap: gap.md,
+    rowGap: gap.xs,
+    paddingTop: gap.sm,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
 });

@@ -10,7 +10,7 @@ import { frameColors } from '@/theme/spriteColors';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
-const HEIGHTS = { least: 16, most: 64 };
+const HEIGHTS = { least: 24, most: 64 };
 
 /** One step for each change, under its number and in the metal that it earned. */
 export function OverallChart({ history }: Pick<CardBack, 'history'>): ReactElement {
@@ -19,7 +19,8 @@ export function OverallChart({ history }: Pick<CardBack, 'history'>): ReactEleme
   const values = history.map(({ overall }) => overall);
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const heightOf = (overall: number): number =>
-    HEIGHTS.least + Math.round(((HEIGHTS.most - HEIGHTS.least) * (overall - low)) / (high - low || 1));
+    HEIGHTS.least +
+    Math.round(((HEIGHTS.most - HEIGHTS.least) * (overall - low)) / (high - low || 1));
   const days = history.map(({ at }) => day(at));
   const spoken = values.map((overall, index) => `${days[index]} ${overall}`).join(', ');
   return (
@@ -32,7 +33,12 @@ export function OverallChart({ history }: Pick<CardBack, 'history'>): ReactEleme
               <Text variant="tag" center maxFontSizeMultiplier={1}>
                 {overall}
               </Text>
-              <View style={[styles.step, { height: heightOf(overall), borderColor: metal, backgroundColor: shadow }]} />
+              <View
+                style={[
+                  styles.step,
+                  { height: heightOf(overall), borderColor: metal, backgroundColor: shadow },
+                ]}
+              />
             </View>
           );
         })}
@@ -52,7 +58,12 @@ export function OverallChart({ history }: Pick<CardBack, 'history'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  steps: { alignItems: 'flex-end', gap: STROKE, borderBottomWidth: STROKE, borderColor: colors.line },
-  slot: { flex: 1 },
+  steps: {
+    alignItems: 'flex-end',
+    gap: STROKE,
+    borderBottomWidth: STROKE,
+    borderColor: colors.line,
+  },
+  slot: { flex: 1, maxWidth: 56 },
   step: { borderTopWidth: 2 * STROKE },
 });

@@ -13,6 +13,7 @@ import { changeDraft, currentDraft, dropDraft, useChanges } from '@/components/c
 import { LiveCard } from '@/components/card/builder/LiveCard';
 import { LookFields } from '@/components/card/builder/LookFields';
 import { NicknameField } from '@/components/card/builder/NicknameField';
+import { PhotoChoice } from '@/components/card/builder/PhotoChoice';
 import { RoleFields } from '@/components/card/builder/RoleFields';
 import { SkillFields } from '@/components/card/builder/SkillFields';
 import { requestCountUp } from '@/components/card/countUp';
@@ -20,6 +21,7 @@ import { loadMotion } from '@/components/card/lazyMotion';
 import { COUNT_TIME } from '@/components/card/Overall';
 import { useForm } from '@/components/forms/useForm';
 import { Column, Row } from '@/components/Layout';
+import { usePhotoUpload } from '@/components/photos/usePhotoUpload';
 import { Screen } from '@/components/shell/Screen';
 import { TabStrip } from '@/components/TabStrip';
 import { Text } from '@/components/Text';
@@ -65,7 +67,7 @@ function Builder({ onRevert }: { onRevert(): void }): ReactElement {
     goBack();
   };
   const form = useForm({
-    initialValues: { nickname: currentDraft().nickname },
+    initialValues: { nickname: currentDraft().nickname, photo: currentDraft().photo },
     schema: cardSchema,
     toInput: (typed) => ({ ...currentDraft(), ...typed }),
     write: useSaveCard(),
@@ -73,11 +75,23 @@ function Builder({ onRevert }: { onRevert(): void }): ReactElement {
     onDone: finish,
   });
 
-  const nicknameError = form.errorOf('nickname');
-  const [shownError, setShownError] = useState(nicknameError);
-  if (nicknameError !== shownError) {
-    setShownError(nicknameError);
-    if (nicknameError) setSection('player');
+  const setField = (name: 'nickname' | 'photo', value: string | null): void => {
+    form.set(name, value);
+    changeDraft({ [name]: value });
+  };
+  const upload = usePhotoUpload((url) => setField('photo', url));
+  const { photo = savedPhotoUrl } = form.values;
+
+  // A fault opens the part of the card that holds it.
+  const faulty = form.errorOf('nickname')
+    ? 'player'
+    : (form.errorOf('photo') ?? upload.failure)
+      ? 'look'
+      : null;
+  const [lastFaulty, setLastFaulty] = useState(faulty);
+  if (faulty !== lastFaulty) {
+    setLastFaulty(faulty);
+    if (faulty) setSection(faulty);
   }
   // The count-up would otherwise wait for its code. If that cannot load now, it is asked for again then.
   useEffect(() => void loadMotion().catch(() => {}), []);
@@ -113,9 +127,9 @@ function Builder({ onRevert }: { onRevert(): void }): ReactElement {
           <Button
             writes
             label={words.save}
-            busy={form.busy || firstSaved}
+            busy={form.busy || firstSaved || upload.progress !== null}
             onPress={() => {
-              if (nicknameError) setSection('player');
+              if (faulty) setSection(faulty);
               form.submit();
             }}
           />
@@ -139,11 +153,8 @@ function Builder({ onRevert }: { onRevert(): void }): ReactElement {
             )}
             <NicknameField
               value={form.values.nickname}
-              error={nicknameError}
-              onChangeText={(nickname) => {
-                form.set('nickname', nickname);
-                changeDraft({ nickname });
-              }}
+              error={form.errorOf('nickname')}
+              onChangeText={(nickname) => setField('nickname', nickname)}
             />
             <RoleFields />
             <Button small ink="blue" label={words.toSkills} onPress={() => setSection('skills')} />
@@ -155,7 +166,17 @@ function Builder({ onRevert }: { onRevert(): void }): ReactElement {
             <Button small ink="blue" label={words.toLook} onPress={() => setSection('look')} />
           </>
         )}
-        {section === 'look' && <LookFields />}
+        {section === 'look' && (
+          <>
+            <PhotoChoice
+              hasPhoto={photo !== null}
+              upload={upload}
+              error={form.errorOf('photo')}
+              onRemove={() => setField('photo', null)}
+            />
+            <LookFields />
+          </>
+        )}
       </ScrollView>
     </Screen>
   );

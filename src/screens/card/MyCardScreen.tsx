@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { DEFAULT_LOOK } from '@core/card/look';
-import { signOut } from '@/api/auth';
+
 import { useMe } from '@/api/session';
 import { Button } from '@/components/Button';
 import { CardArt } from '@/components/card/CardArt';
@@ -26,7 +27,13 @@ export default function MyCardScreen(): ReactElement {
       <Column>
         <CardFrame frame="gold">
           <Column aria-hidden>
-            <CardArt look={DEFAULT_LOOK} playstyle="slasher" frame="gold" photoUrl={null} height={224} />
+            <CardArt
+              look={DEFAULT_LOOK}
+              playstyle="slasher"
+              frame="gold"
+              photoUrl={null}
+              height={224}
+            />
           </Column>
           <Text center style={styles.pitch}>
             {words.pitch}
@@ -34,7 +41,7 @@ export default function MyCardScreen(): ReactElement {
         </CardFrame>
       </Column>
       <Button label={me ? common.buildCard : common.signIn} onPress={() => requireCard('/')} />
-      {me && <MenuRow icon="logout" label={words.signOut} onPress={() => void signOut()} />}
+      <MenuRow icon="settingsCog" label={words.settings} onPress={() => router.push('/settings')} />
     </Screen>
   );
 }

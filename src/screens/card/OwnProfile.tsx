@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { View } from 'react-native';
 import { levelNames } from '@core/card/names';
 import type { Level } from '@core/card/types';
-import { signOut } from '@/api/auth';
+
 import { usePlayer } from '@/api/players';
 import { useSharePage } from '@/api/site';
 import { showToast } from '@/api/toasts';
@@ -40,7 +40,8 @@ export function OwnProfile({ id, tab }: { id: string; tab?: boolean }): ReactEle
 
   const turn = (): void => setTurns(turns + 1);
   const sharePicture = (title: string): void => {
-    if (card.current) shareImage(card.current, title).catch(() => showToast(words.imageFailed, 'bad'));
+    if (card.current)
+      shareImage(card.current, title).catch(() => showToast(words.imageFailed, 'bad'));
   };
 
   return (
@@ -48,14 +49,29 @@ export function OwnProfile({ id, tab }: { id: string; tab?: boolean }): ReactEle
       scroll
       tab={tab}
       title={common.tabProfile}
-      actions={player && <IconButton icon="upload" label={common.share} onPress={() => setSharing(true)} />}
+      actions={
+        player && <IconButton icon="upload" label={common.share} onPress={() => setSharing(true)} />
+      }
     >
       {player ? (
         <>
-          <TwoSidedCard ref={card} player={player} turns={turns} onTurn={turn} countFrom={countFrom} />
+          <TwoSidedCard
+            ref={card}
+            player={player}
+            turns={turns}
+            onTurn={turn}
+            countFrom={countFrom}
+          />
           <Row>
             <Button small grow icon="pencil" label={words.edit} onPress={openBuilder} />
-            <Button small grow ink="blue" icon="repeat" label={turns % 2 ? words.showFront : words.showBack} onPress={turn} />
+            <Button
+              small
+              grow
+              ink="blue"
+              icon="repeat"
+              label={turns % 2 ? words.showFront : words.showBack}
+              onPress={turn}
+            />
           </Row>
           {player.suggestedLevel && <LevelFelt level={player.suggestedLevel} />}
           <Reputation player={player} />
@@ -64,15 +80,27 @@ export function OwnProfile({ id, tab }: { id: string; tab?: boolean }): ReactEle
         <QueryGap query={query} />
       )}
       <Column spacing="none">
-        <MenuRow icon="logout" label={words.signOut} onPress={() => void signOut()} />
+        <MenuRow
+          icon="settingsCog"
+          label={words.settings}
+          onPress={() => router.push('/settings')}
+        />
       </Column>
       {sharing && player && (
         <MenuSheet
           title={common.share}
           onClose={() => setSharing(false)}
           items={[
-            { icon: 'image', label: words.shareImage, onPress: () => sharePicture(player.nickname) },
-            { icon: 'link', label: words.shareLink, onPress: () => sharePage(player.nickname, `/player/${id}`) },
+            {
+              icon: 'image',
+              label: words.shareImage,
+              onPress: () => sharePicture(player.nickname),
+            },
+            {
+              icon: 'link',
+              label: words.shareLink,
+              onPress: () => sharePage(player.nickname, `/player/${id}`),
+            },
           ]}
         />
       )}

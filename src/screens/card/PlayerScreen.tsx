@@ -13,11 +13,13 @@ import { TwoSidedCard } from '@/components/card/TwoSidedCard';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { QueryGap } from '@/components/lists/QueryGap';
+import { useSafetyMenu } from '@/components/moderation/useSafetyMenu';
+import { MenuSheet } from '@/components/Sheet';
 import { Screen } from '@/components/shell/Screen';
 import { commonStrings } from '@/i18n/common';
 import { profileStrings } from '@/i18n/profile';
 import { useWords } from '@/i18n/strings';
-import { requireCard } from '@/navigation/gate';
+import { goBack, requireCard } from '@/navigation/gate';
 import { OwnProfile } from './OwnProfile';
 
 export default function PlayerScreen(): ReactElement {
@@ -26,7 +28,8 @@ export default function PlayerScreen(): ReactElement {
   const query = usePlayer(id);
   const me = useMe();
   if (me?.id === id && me.card) return <OwnProfile id={id} />;
-  if (query.data && codeOf(query.error) !== 'not_found') return <OtherProfile player={query.data} />;
+  if (query.data && codeOf(query.error) !== 'not_found')
+    return <OtherProfile player={query.data} />;
   return (
     <Screen scroll title={words.player}>
       <QueryGap query={query} />
@@ -39,16 +42,57 @@ function OtherProfile({ player }: { player: Player }): ReactElement {
   const sharePage = useSharePage();
   const [turns, setTurns] = useState(0);
   const [comparing, setComparing] = useState(false);
+  const [menuOpen, setMenuOpen] = useState(false);
+  const safety = useSafetyMenu({
+    targetType: 'user',
+    targetId: player.id,
+    owner: player,
+    onBlocked: goBack,
+  });
   const path = `/player/${player.id}`;
   const turn = (): void => setTurns(turns + 1);
   return (
-    <Screen scroll title={words.player} actions={<IconButton icon="upload" label={common.share} onPress={() => sharePage(player.nickname, path)} />}>
+    <Screen
+      scroll
+      title={words.player}
+      actions={
+        <>
+          <IconButton
+            icon="upload"
+            label={common.share}
+            onPress={() => sharePage(player.nickname, path)}
+          />
+          <IconButton icon="moreHorizontal" label={common.more} onPress={() => setMenuOpen(true)} />
+        </>
+      }
+    >
       <TwoSidedCard player={player} turns={turns} onTurn={turn} />
       <Row>
-        <Button small grow icon="scale" label={words.compare} onPress={() => setComparing(requireCard(path))} />
-        <Button small grow ink="blue" icon="repeat" label={turns % 2 ? words.showFront : words.showBack} onPress={turn} />
+        <Button
+          small
+          grow
+          icon="scale"
+          label={words.compare}
+          onPress={() => setComparing(requireCard(path))}
+        />
+        <Button
+          small
+          grow
+          ink="blue"
+          icon="repeat"
+          label={turns % 2 ? words.showFront : words.showBack}
+          onPress={turn}
+        />
       </Row>
       <Reputation player={player} />
+      {menuOpen && (
+        <MenuSheet
+          title={player.nickname}
+          items={safety.items}
+          onClose={() => setMenuOpen(false)}
+        />
+      )}
+      {safety.sheet}
       {comparing && <CompareSheet player={player} onClose={() => setComparing(false)} />}
     </Screen>
   );

@@ -9,6 +9,7 @@ import { Button } from '../../Button';
 import { Panel, Row } from '../../Layout';
 import { Text } from '../../Text';
 import { changeDraft, useDraft } from './draft';
+import { useIsCramped } from './useIsCramped';
 
 export function Suggestion(): ReactElement {
   const words = useWords(builderStrings);
@@ -16,12 +17,29 @@ export function Suggestion(): ReactElement {
   const playstyle = useDraft(suggestPlaystyle);
   const hasLevel = useDraft((draft) => draft.level === level);
   const hasPlaystyle = useDraft((draft) => draft.playstyle === playstyle);
-  const [levelName, playstyleName] = [useWords(levelNames)[level], useWords(playstyleNames)[playstyle]];
+  const [levelName, playstyleName] = [
+    useWords(levelNames)[level],
+    useWords(playstyleNames)[playstyle],
+  ];
   return (
     <Panel ink="blue">
       <Text>{words.suggestion(levelName, playstyleName)}</Text>
-      {!hasLevel && <Button small ink="blue" label={words.use(levelName)} onPress={() => changeDraft({ level })} />}
-      {!hasPlaystyle && <Button small ink="blue" label={words.use(playstyleName)} onPress={() => changeDraft({ playstyle })} />}
+      {!hasLevel && (
+        <Button
+          small
+          ink="blue"
+          label={words.use(levelName)}
+          onPress={() => changeDraft({ level })}
+        />
+      )}
+      {!hasPlaystyle && (
+        <Button
+          small
+          ink="blue"
+          label={words.use(playstyleName)}
+          onPress={() => changeDraft({ playstyle })}
+        />
+      )}
     </Panel>
   );
 }
@@ -34,13 +52,19 @@ export function LevelNudge(): ReactElement | null {
     const overall = overallOf(draft);
     return isLevelFarOff(draft.level, overall) ? suggestLevel(overall) : null;
   });
-  if (!level) return null;
+  if (useIsCramped() || !level) return null;
   return (
     <Row role="status">
       <Text variant="caption" color="orange" grow maxFontSizeMultiplier={1.3}>
         {words.farOff(names[level])}
       </Text>
-      <Button small ink="orange" label={names[level]} spokenLabel={words.use(names[level])} onPress={() => changeDraft({ level })} />
+      <Button
+        small
+        ink="orange"
+        label={names[level]}
+        spokenLabel={words.use(names[level])}
+        onPress={() => changeDraft({ level })}
+      />
     </Row>
   );
 }

@@ -8,27 +8,34 @@ import { useWords } from '@/i18n/strings';
 import { levelInks } from '@/theme';
 import { ChipChoice } from '../../Chip';
 import { FieldFrame } from '../../forms/Field';
-import { changeDraft, useLiveDraft } from './draft';
+import { changeDraft, useSettledDraft } from './draft';
 import { Select } from './Select';
 
 export function RoleFields(): ReactElement {
   const language = useLanguage();
   const words = useWords(builderStrings);
-  const draft = useLiveDraft();
+  const draft = useSettledDraft();
   return (
     <>
       <FieldFrame label={words.level} hint={levelMeanings[draft.level][language]}>
         <ChipChoice
           label={words.level}
           value={draft.level}
-          options={LEVELS.map((value) => ({ value, label: levelNames[value][language], ink: levelInks[value] }))}
+          options={LEVELS.map((value) => ({
+            value,
+            label: levelNames[value][language],
+            ink: levelInks[value],
+          }))}
           onChange={(level) => changeDraft({ level })}
         />
       </FieldFrame>
       <Select
         label={words.position}
         value={draft.position}
-        options={POSITIONS.map((value) => ({ value, label: `${value} · ${positionNames[value][language]}` }))}
+        options={POSITIONS.map((value) => ({
+          value,
+          label: `${value} · ${positionNames[value][language]}`,
+        }))}
         onChange={(position) => changeDraft({ position })}
       />
       <Select

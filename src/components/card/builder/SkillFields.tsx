@@ -14,8 +14,14 @@ export function SkillFields(): ReactElement {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button small ink="blue" icon="circleQuestion" label={words.help} onPress={() => setAsking(true)} />
-      <Column spacing="none">
+      <Button
+        small
+        ink="blue"
+        icon="circleQuestion"
+        label={words.help}
+        onPress={() => setAsking(true)}
+      />
+      <Column spacing="md">
         {ATTRIBUTES.map((attribute) => (
           <SkillSlider key={attribute} attribute={attribute} />
         ))}

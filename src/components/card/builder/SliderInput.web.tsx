@@ -6,9 +6,22 @@ import { STROKE, colors } from '@/theme';
 import { SKILL_RANGE } from './sliderProps';
 import type { SliderInputProps } from './sliderProps';
 
-const UNSEEN: CSSProperties = { height: '100%', margin: '0 6px', opacity: 0, cursor: 'pointer', touchAction: 'pan-y' };
+const UNSEEN: CSSProperties = {
+  height: '100%',
+  margin: '0 6px',
+  opacity: 0,
+  cursor: 'pointer',
+  touchAction: 'pan-y',
+};
 
-export function SliderInput({ label, value, valueText, onHold, onChange, onRelease }: SliderInputProps): ReactElement {
+export function SliderInput({
+  label,
+  value,
+  valueText,
+  onHold,
+  onChange,
+  onRelease,
+}: SliderInputProps): ReactElement {
   const [ringed, setRinged] = useState(false);
   return (
     <View style={[StyleSheet.absoluteFill, ringed && styles.ring]}>
@@ -31,5 +44,10 @@ export function SliderInput({ label, value, valueText, onHold, onChange, onRelea
 }
 
 const styles = StyleSheet.create({
-  ring: { outlineWidth: STROKE, outlineStyle: 'solid', outlineColor: colors.text },
+  ring: {
+    outlineWidth: STROKE,
+    outlineOffset: -STROKE,
+    outlineStyle: 'solid',
+    outlineColor: colors.text,
+  },
 });

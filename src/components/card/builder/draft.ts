@@ -32,7 +32,7 @@ const FIRST_CARD: Omit<Draft, 'nickname'> = {
 export const useChanges = accountStore<Partial<Draft>>('cardDraft', {});
 
 /** The value under a finger. It joins the stored changes when the finger lifts. */
-export const useHeld = create<Partial<Attributes>>(() => ({}));
+const useHeld = create<Partial<Attributes>>(() => ({}));
 let holding = false;
 
 function overlay(me: Me | null, changes: Partial<Draft>): Draft {
@@ -49,9 +49,14 @@ export function useDraft<Value>(pick: (draft: Draft) => Value): Value {
   return useChanges((changes) => pick(overlay(me, changes)));
 }
 
-/** The whole draft, following a drag. */
-export function useLiveDraft(): Draft {
-  return { ...overlay(useMe(), useChanges()), ...useHeld() };
+/** As `useDraft`, but it also follows a drag. */
+export function useLive<Value>(pick: (draft: Draft) => Value): Value {
+  const settled = useSettledDraft();
+  return useHeld((held) => pick({ ...settled, ...held }));
+}
+
+export function useSettledDraft(): Draft {
+  return overlay(useMe(), useChanges());
 }
 
 export function changeDraft(changes: Partial<Draft>): void {
