@@ -1,11 +1,9 @@
-/** The real server with a clock that tests can move, and short ways to call it. */
+/** The real server with a clock that tests can move. */
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import type { InjectOptions } from 'fastify';
 import { sql } from 'kysely';
-import type { Tokens } from '@core/accounts/types';
-import type { CardInput } from '@core/card/schemas';
 import type { Court } from '@core/courts/types';
 import { buildApp } from '@server/app';
 import { AREAS } from '@server/areas';
@@ -15,26 +13,11 @@ import type { Api } from '@server/platform/http/api';
 import { openSite } from '@server/platform/site';
 import type { Site } from '@server/platform/site';
 import { runSweep } from '@server/platform/sweeps';
+import { ApiDriver, SEOUL } from './apiDriver';
+import type { Answer, Caller, Payload } from './apiDriver';
 
-export const TEST_PASSWORD = 'a long test password';
-export const SEOUL = { lat: 37.5446, lng: 127.0559 };
-
-export interface TestAccount extends Tokens {
-  id: string;
-  email: string;
-}
-
-export interface TestPlayer extends TestAccount {
-  nickname: string;
-}
-
-export interface Answer {
-  status: number;
-  body: any;
-  /** The error's code, if it is one. */
-  code?: string;
-  headers: Record<string, unknown>;
-}
+export { SEOUL, TEST_PASSWORD } from './apiDriver';
+export type { TestAccount, TestPlayer } from './apiDriver';
 
 export interface TestSiteOptions {
   settings?: Record<string, string>;
@@ -42,16 +25,14 @@ export interface TestSiteOptions {
   webRoot?: string;
 }
 
-type Caller = { accessToken: string } | null;
-
-export class TestSite {
-  private accounts = 0;
-
+export class TestSite extends ApiDriver {
   private constructor(
     readonly site: Site,
     readonly api: Api,
     private readonly clock: { offset: number },
-  ) {}
+  ) {
+    super();
+  }
 
   static async open({ settings, demo = false, webRoot }: TestSiteOptions = {}): Promise<TestSite> {
     const DATA_DIR = fs.mkdtempSync(path.join(os.tmpdir(), 'courtmate-test-'));
@@ -96,7 +77,6 @@ export class TestSite {
     this.clock.offset += milliseconds;
   }
 
-  /** An ISO time this far from the server's now. */
   fromNow(milliseconds: number): string {
     return new Date(this.site.now().getTime() + milliseconds).toISOString();
   }
@@ -114,11 +94,10 @@ export class TestSite {
     return this.site.accessTokens.issue({ userId: sub, sessionId: sid });
   }
 
-  /** `call(host, 'POST /games', body)`; a null caller is a guest. */
   async call(
     caller: Caller,
     route: string,
-    body?: InjectOptions['payload'],
+    body?: Payload,
     headers: Record<string, string> = {},
   ): Promise<Answer> {
     const [method, ...url] = route.split(' ');
@@ -139,43 +118,6 @@ export class TestSite {
     };
   }
 
-  /** As `call`, for a step that must succeed: returns the body, or throws. */
-  async must(caller: Caller, route: string, body?: InjectOptions['payload']): Promise<any> {
-    const answer = await this.call(caller, route, body);
-    if (answer.status >= 400)
-      throw new Error(`${route} answered ${answer.status}: ${JSON.stringify(answer.body)}`);
-    return answer.body;
-  }
-
-  /** An account with no card yet. */
-  async newAccount(): Promise<TestAccount> {
-    const email = `player${++this.accounts}@example.com`;
-    const tokens: Tokens = await this.must(null, 'POST /auth/signup', {
-      email,
-      password: TEST_PASSWORD,
-      acceptTerms: true,
-    });
-    return { ...tokens, id: tokens.user.id, email };
-  }
-
-  /** An account with a card: intermediate, all sixes, unless `card` says otherwise. */
-  async newPlayer(card: Partial<CardInput> = {}): Promise<TestPlayer> {
-    const account = await this.newAccount();
-    const sixes = { three: 6, mid: 6, dribble: 6, pass: 6, speed: 6, stamina: 6, defense: 6 };
-    const defaults = {
-      nickname: account.email.split('@')[0],
-      position: 'SG',
-      playstyle: 'shooter',
-      level: 'intermediate',
-    };
-    const { nickname } = await this.must(account, 'PUT /me/card', {
-      ...defaults,
-      ...sixes,
-      ...card,
-    });
-    return { ...account, nickname, user: await this.must(account, 'GET /me') };
-  }
-
   newCourt(court: Partial<Omit<Court, 'id'>> = {}): Promise<Court> {
     const row = newCourtRow(
       { name: 'Test court', ...SEOUL, addressText: '', indoor: false, ...court },
@@ -186,20 +128,5 @@ export class TestSite {
       .values(row)
       .returning(['id', 'name', 'lat', 'lng', 'addressText', 'indoor'])
       .executeTakeFirstOrThrow();
-  }
-
-  /** An intermediate auto-approve game for ten, tomorrow, unless `game` says otherwise. */
-  async newGame(host: Caller, game: Record<string, unknown> = {}): Promise<any> {
-    const courtId = game.courtId ?? (await this.newCourt()).id;
-    const defaults = {
-      title: 'Evening run',
-      level: 'intermediate',
-      startAt: this.fromNow(24 * 3600_000),
-      durationMin: 120,
-      capacity: 10,
-      format: '5v5',
-      autoApprove: true,
-    };
-    return this.must(host, 'POST /games', { ...defaults, courtId, ...game });
   }
 }

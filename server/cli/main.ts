@@ -1,14 +1,23 @@
 import { Command } from 'commander';
 import { OperatorError } from '../platform/config';
+import { backupCommand } from './backup';
 import { demoCommand } from './demo';
 import { moderatorCommand } from './moderator';
 import { resetLinkCommand } from './resetLink';
+import { restoreCommand } from './restore';
 import { serveCommand } from './serve';
 
 const program = new Command('courtmate').description(
   'The server of Courtmate, the pickup basketball app.',
 );
-for (const command of [demoCommand, serveCommand, moderatorCommand, resetLinkCommand])
+for (const command of [
+  demoCommand,
+  serveCommand,
+  moderatorCommand,
+  resetLinkCommand,
+  backupCommand,
+  restoreCommand,
+])
   program.addCommand(command);
 
 program.parseAsync().catch((error: unknown) => {

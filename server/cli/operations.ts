@@ -1,10 +1,14 @@
 /** Every command's work on the database, by the name under which it crosses the control socket. */
 import { makeResetLink, setModerator } from '../accounts/operations';
+import { backUp } from '../backup/backup';
+import { restore } from '../backup/restore';
 import type { Operation } from '../platform/operation';
 
-export const OPERATIONS = { makeResetLink, setModerator } satisfies Record<
-  string,
-  Operation<never, unknown>
->;
+export const OPERATIONS = {
+  makeResetLink,
+  setModerator,
+  backUp,
+  restore,
+} satisfies Record<string, Operation<never, unknown>>;
 
 export type Operations = typeof OPERATIONS;
