@@ -25,7 +25,9 @@ export async function serve(
   nodeArguments?: string[],
 ): Promise<RunningServer & { api: RemoteApi }> {
   const server = await startServer(settings, nodeArguments);
-  onTestFinished(async () => void (await server.stop('SIGKILL')));
+  onTestFinished(async () => {
+    await server.stop('SIGKILL');
+  });
   return { ...server, api: new RemoteApi(server.origin) };
 }
 
