@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { alerts } from './alerts';
 import { chat } from './chat';
 import { courts } from './courts';
 import { deletion } from './deletion';
@@ -20,6 +21,7 @@ export const AREAS: Area[] = [
   players,
   courts,
   games,
+  alerts,
   ratings,
   posts,
   market,

@@ -4,7 +4,7 @@ import { radiusField, timeZoneField } from '../games/schemas';
 
 export const MAX_ALERTS = 10;
 
-const PICK_AN_AREA = { en: 'Pick an area.', ko: '지역을 골라 주세요.' };
+export const PICK_AN_AREA = { en: 'Pick an area.', ko: '지역을 골라 주세요.' };
 
 /** The area is `districtCode`, or else the coarse cell around `lat` and `lng`. */
 export const alertSchema = yup.object({

@@ -1,7 +1,9 @@
 /** How well a game suits a card, with the reasons that the app puts into words. */
 import type { Level, Position } from '../card/types';
+import { DAY } from '../time';
 import { levelGap } from './rules';
-import type { Match, MatchReason, RosterSummary } from './types';
+import { startOf } from './timing';
+import type { Match, MatchedGame, MatchReason, RosterSummary } from './types';
 
 /** Level outweighs the rest together: no roster makes another level's game the better one. */
 const LEVEL_POINTS = [60, 15, 0];
@@ -10,6 +12,7 @@ const POSITION_POINTS = 12;
 const EVEN_WITHIN = 7;
 const GOOD_FROM = 78;
 const FAIR_FROM = 35;
+const BEST_MATCHES = 3;
 
 export function matchOf(
   card: { level: Level; position: Position; overall: number },
@@ -38,4 +41,16 @@ export function matchOf(
         (needed ? POSITION_POINTS : 0);
   const belowGood = score >= FAIR_FROM ? 'fair' : 'poor';
   return { grade: score >= GOOD_FROM ? 'good' : belowGood, score, reasons };
+}
+
+/** The few to offer: each day of waiting and each kilometre costs a point, and a series counts once. */
+export function bestMatches(games: MatchedGame[], now: number): MatchedGame[] {
+  const appeal = (game: MatchedGame): number =>
+    game.match.score - (startOf(game) - now) / DAY - (game.distanceM ?? 0) / 1000;
+  const best = new Map<string, MatchedGame>();
+  for (const game of [...games].sort((one, other) => appeal(other) - appeal(one))) {
+    const key = game.seriesId ?? game.id;
+    if (game.match.grade !== 'poor' && !best.has(key)) best.set(key, game);
+  }
+  return [...best.values()].slice(0, BEST_MATCHES);
 }

@@ -126,6 +126,8 @@ export interface Suggestions {
   later: { startAt: string; count: number } | null;
   anyLevel: number;
   full: number;
+  /** The closest court anywhere that has an open game, whatever the filters. */
+  nearest: { court: Court; distanceM: number } | null;
 }
 
 export const SUGGESTION_COUNT_LIMIT = 99;
