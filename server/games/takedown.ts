@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { isEntered } from '@core/games/rules';
 import { isLive, isUpcoming, statusAt } from '@core/games/timing';
+import { recountNotices } from '../notifications/notify';
 import type { Tx } from '../platform/database/types';
 import { changeGames, seenBy } from './changeGames';
 import { cancel } from './endings';
@@ -34,10 +35,12 @@ export function hideGame(tx: Tx, now: Date, gameId: string): Promise<void> {
   return changeGames(tx, now, [gameId], async ([game]) => {
     await tx.updateTable('games').set({ hidden: true }).where('id', '=', gameId).execute();
     if (game && isLive(statusAt(game, now.getTime()))) await cancel(tx, now, game);
+    await recountNotices(tx, { gameId });
   });
 }
 
 /** It can be opened again, but stays cancelled: its players were told so, and may have made other plans. */
 export async function unhideGame(tx: Tx, gameId: string): Promise<void> {
   await tx.updateTable('games').set({ hidden: false }).where('id', '=', gameId).execute();
+  await recountNotices(tx, { gameId });
 }
