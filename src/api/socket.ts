@@ -47,9 +47,8 @@ const link = new SocketLink({
   onFrame: emit,
 });
 
-/** False if the socket is not open. */
-export function sendFrame(frame: UpFrame): boolean {
-  return link.send(frame);
+export function sendFrame(frame: UpFrame): void {
+  link.send(frame);
 }
 
 function reload(...queryKey: string[]): void {

@@ -47,10 +47,9 @@ export class SocketLink {
     this.release();
   }
 
-  /** False if the socket is not open. Nothing is queued. */
-  send(frame: UpFrame): boolean {
+  /** Nothing is queued: whoever sends a frame sends it again at the next opening. */
+  send(frame: UpFrame): void {
     if (this.open) this.socket?.send(JSON.stringify(frame));
-    return this.open;
   }
 
   private connect(): void {
