@@ -37,11 +37,10 @@ export function useGame(id: string): UseQueryResult<Game> {
   });
 }
 
-export function useTeams(id: string, enabled: boolean): UseQueryResult<Teams> {
+export function useTeams(id: string): UseQueryResult<Teams> {
   return useQuery({
     queryKey: ['game', id, 'teams'],
     queryFn: ({ signal }) => api.get<Teams>(`${pathOf(id)}/teams`, undefined, signal),
-    enabled,
     staleTime: 0,
     meta: keptOffline,
   });

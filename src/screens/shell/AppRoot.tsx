@@ -8,6 +8,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { queryClient } from '@/api/cache';
 import { useFreshMe } from '@/api/me';
+import { useGameReminders } from '@/api/reminders';
 import { useMe } from '@/api/session';
 import { useSocket } from '@/api/socket';
 import { ConfirmHost } from '@/components/confirm';
@@ -29,6 +30,7 @@ function Background(): null {
   useFreshMe();
   useSocket();
   usePushes();
+  useGameReminders();
   const userId = useMe()?.id;
   useEffect(() => setCrashUser(userId), [userId]);
   const language = useLanguage();

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { useFormats } from '@/i18n/formats';
 import { useLanguage } from '@/i18n/language';
 import { colors } from '@/theme';
-import { Button } from '../Button';
+import { Button } from '../../Button';
 import type { StartPickerProps } from './startPickerTypes';
 
 export function StartPicker({
