@@ -3,6 +3,7 @@ import type { DeletionInput } from '@core/accounts/schemas';
 import { Refusal } from '@core/refusal';
 import { checkInput } from '@core/validation';
 import { endAllSessions } from '../accounts/sessions';
+import { withdrawFromFutureGames } from '../games/takedown';
 import { lockName } from '../platform/database/transactions';
 import type { Tx } from '../platform/database/types';
 
@@ -38,4 +39,5 @@ export async function closeAccount(
     .where('id', '=', userId)
     .execute();
   await endAllSessions(tx, userId);
+  await withdrawFromFutureGames(tx, now, userId);
 }

@@ -1,14 +1,22 @@
 import { MINUTE } from '@core/time';
 import { eraseAccounts } from '../accounts/erase';
+import { eraseAlerts } from '../alerts/erase';
+import { eraseChat } from '../chat/erase';
 import { eraseCourts } from '../courts/erase';
+import { eraseGames } from '../games/erase';
 import { eraseMarket } from '../market/erase';
 import { eraseMedia } from '../media/erase';
 import { eraseModeration } from '../moderation/erase';
+import { eraseNotifications } from '../notifications/erase';
 import type { Sweep } from '../platform/sweeps';
 import { erasePlayers } from '../players/erase';
 import { eraseRatings } from '../ratings/erase';
 
 const ERASERS = [
+  eraseGames,
+  eraseAlerts,
+  eraseChat,
+  eraseNotifications,
   eraseRatings,
   eraseMarket,
   eraseMedia,

@@ -4,6 +4,7 @@ import type { Mini } from '@core/card/types';
 import { id, instant } from '@core/fields';
 import type { Page } from '@core/paging';
 import { Refusal } from '@core/refusal';
+import { reviewWaitlists } from '../games/changeGames';
 import { readCursor, toPage } from '../platform/cursors';
 import { visibleTo } from '../platform/database/fragments';
 import type { Db, Tx } from '../platform/database/types';
@@ -36,12 +37,18 @@ export async function block(
   await publish(tx, { type: 'badge', userIds: [blockerId] });
 }
 
-export async function unblock(tx: Tx, blockerId: string, blockedId: string): Promise<void> {
+export async function unblock(
+  tx: Tx,
+  now: Date,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
   await tx
     .deleteFrom('blocks')
     .where('blockerId', '=', blockerId)
     .where('blockedId', '=', blockedId)
     .execute();
+  await reviewWaitlists(tx, now, [blockerId, blockedId]);
   await publish(tx, { type: 'badge', userIds: [blockerId] });
 }
 

@@ -4,6 +4,7 @@ import type { Selectable } from 'kysely';
 import { isSuspendedAt } from '@core/moderation/strikes';
 import type { Decision } from '@core/moderation/types';
 import { Refusal } from '@core/refusal';
+import { withdrawFromFutureGames } from '../games/takedown';
 import type { Tx } from '../platform/database/types';
 import { publish } from '../platform/events';
 import { found } from '../platform/http/api';
@@ -35,7 +36,7 @@ interface Hearing {
   report: Selectable<ReportsTable>;
 }
 
-async function settleSuspension({ tx, report: { ownerId } }: Hearing): Promise<void> {
+async function settleSuspension({ tx, now, report: { ownerId } }: Hearing): Promise<void> {
   const { strikes } = await tx
     .selectFrom('reports')
     .select(sql<number>`count(*)::int`.as('strikes'))
@@ -53,6 +54,7 @@ async function settleSuspension({ tx, report: { ownerId } }: Hearing): Promise<v
     .returning('id')
     .executeTakeFirst();
   if (!changed) return;
+  if (to === 'suspended') await withdrawFromFutureGames(tx, now, ownerId);
   await publish(tx, { type: 'account', userIds: [ownerId] });
 }
 

@@ -27,7 +27,7 @@ export const moderation: Area = {
     });
 
     api.delete('/me/blocks/:userId', ofUser, async ({ viewer, params }, reply) => {
-      await site.transact((tx) => unblock(tx, viewer.id, params.userId));
+      await site.transact((tx) => unblock(tx, site.now(), viewer.id, params.userId));
       return reply.code(204).send();
     });
 

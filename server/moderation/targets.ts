@@ -1,7 +1,10 @@
 /** What each kind of reported thing shows to a moderator, and how it is hidden. */
 import type { ReportedContent, TargetType } from '@core/moderation/types';
+import { setMessageHidden } from '../chat/messages';
+import { hideGame, unhideGame } from '../games/takedown';
 import { setListingHidden } from '../market/changeListings';
 import type { Tx } from '../platform/database/types';
+import { publish } from '../platform/events';
 
 type Sighting = Partial<ReportedContent> & { ownerId: string };
 
@@ -29,6 +32,7 @@ export const TARGETS: Partial<Record<TargetType, Target>> = {
     },
     async setHidden(tx, id, hidden) {
       await tx.updateTable('users').set({ hidden }).where('id', '=', id).execute();
+      await publish(tx, { type: 'account', userIds: [id] });
     },
   },
   listing: {
@@ -42,6 +46,21 @@ export const TARGETS: Partial<Record<TargetType, Target>> = {
     },
     setHidden: setListingHidden,
   },
+  message: {
+    find: (tx, id, reporterId) =>
+      tx
+        .selectFrom('messages')
+        .innerJoin(
+          'conversationMembers as reader',
+          'reader.conversationId',
+          'messages.conversationId',
+        )
+        .select(['senderId as ownerId', 'body'])
+        .where('messages.id', '=', id)
+        .where('reader.userId', '=', reporterId)
+        .executeTakeFirst(),
+    setHidden: setMessageHidden,
+  },
   game: {
     async find(tx, id) {
       const game = await tx
@@ -51,8 +70,6 @@ export const TARGETS: Partial<Record<TargetType, Target>> = {
         .executeTakeFirst();
       return game && { ...game, path: `/game/${id}` };
     },
-    async setHidden(tx, id, hidden) {
-      await tx.updateTable('games').set({ hidden }).where('id', '=', id).execute();
-    },
+    setHidden: (tx, id, hidden, now) => (hidden ? hideGame(tx, now, id) : unhideGame(tx, id)),
   },
 };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DAY, SECOND } from '@core/time';
+import { newMessage } from '@testing/busyPlayer';
 import { newListing } from '@testing/listings';
 import { newModerator, report, strike } from '@testing/staff';
 import { TEST_PASSWORD } from '@testing/testSite';

@@ -6,7 +6,7 @@ import { showToast } from '@/api/toasts';
 import { SignInFirst } from '@/components/account/SignInFirst';
 import { Button } from '@/components/Button';
 import { Avatar } from '@/components/card/Avatar';
-import { Panel, Row } from '@/components/Layout';
+import { Column, Panel, Row } from '@/components/Layout';
 import { PagedList } from '@/components/lists/PagedList';
 import { StateNote } from '@/components/lists/StateNote';
 import { Screen } from '@/components/shell/Screen';
@@ -48,9 +48,9 @@ function BlockedPlayer({ player }: { player: Mini }): ReactElement {
     <Panel>
       <Row>
         <Avatar player={player} />
-        <Text variant="strong" grow>
-          {player.nickname}
-        </Text>
+        <Column grow>
+          <Text variant="strong">{player.nickname}</Text>
+        </Column>
         <Button
           small
           writes

@@ -10,6 +10,7 @@ import { ChipChoice } from '@/components/Chip';
 import { confirm } from '@/components/confirm';
 import { Column, Panel } from '@/components/Layout';
 import { MenuRow } from '@/components/MenuRow';
+import { NotificationToggles } from '@/components/notifications/NotificationToggles';
 import { Screen } from '@/components/shell/Screen';
 import { Text } from '@/components/Text';
 import { commonStrings } from '@/i18n/common';
@@ -45,6 +46,11 @@ export default function SettingsScreen(): ReactElement {
           <Text>{words.suspendedBody(STRIKES_TO_SUSPEND)}</Text>
           <ContactRow />
         </Panel>
+      )}
+      {me && (
+        <Section title={words.notifications}>
+          <NotificationToggles />
+        </Section>
       )}
       <Section title={words.language}>
         <ChipChoice<Language | null>

@@ -61,7 +61,7 @@ export default function SignInScreen(): ReactElement {
       {site?.phoneSignIn && (
         <Button
           small
-          ink="muted"
+          ink="text"
           label={byPhone ? words.withEmail : words.withPhone}
           onPress={() => setByPhone(!byPhone)}
         />
