@@ -104,7 +104,7 @@ export async function dropSchema(tx: Tx): Promise<void> {
     select format('drop %s if exists %s cascade', type, identity) as statement
     from pg_depend made, pg_identify_object(classid, objid, 0)
     where refobjid = current_schema()::regnamespace and type in ('table', 'view', 'sequence', 'function', 'type')
-      and not exists (select from pg_depend where objid = made.objid and deptype = 'e')`.execute(
+      and not exists (select from pg_depend where objid = made.objid and deptype in ('e', 'i'))`.execute(
     tx,
   );
   for (const { statement } of rows) await sql.raw(statement).execute(tx);

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { OperatorError } from '../platform/config';
 import { backupCommand } from './backup';
+import { courtsCommand } from './courts';
 import { demoCommand } from './demo';
 import { moderatorCommand } from './moderator';
 import { resetLinkCommand } from './resetLink';
@@ -13,6 +14,7 @@ const program = new Command('courtmate').description(
 for (const command of [
   demoCommand,
   serveCommand,
+  courtsCommand,
   moderatorCommand,
   resetLinkCommand,
   backupCommand,

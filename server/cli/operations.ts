@@ -2,6 +2,7 @@
 import { makeResetLink, setModerator } from '../accounts/operations';
 import { backUp } from '../backup/backup';
 import { restore } from '../backup/restore';
+import { storeCourts } from '../courts/import/storeCourts';
 import type { Operation } from '../platform/operation';
 
 export const OPERATIONS = {
@@ -9,6 +10,7 @@ export const OPERATIONS = {
   setModerator,
   backUp,
   restore,
+  storeCourts,
 } satisfies Record<string, Operation<never, unknown>>;
 
 export type Operations = typeof OPERATIONS;
