@@ -10,6 +10,7 @@ export const commonStrings = {
   more: { en: 'More', ko: '더 보기' },
   share: { en: 'Share', ko: '공유' },
   search: { en: 'Search', ko: '검색' },
+  clearSearch: { en: 'Clear the search', ko: '검색어 지우기' },
   retry: { en: 'Retry', ko: '다시 시도' },
   loading: { en: 'Loading', ko: '불러오는 중' },
   sample: { en: 'Sample', ko: '샘플' },
