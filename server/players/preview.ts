@@ -5,8 +5,12 @@ import type { LinkPreview } from '../platform/area';
 import type { Site } from '../platform/site';
 import { findPlayer } from './profile';
 
-export async function describePlayer(site: Site, id: string, language: Language): Promise<LinkPreview | null> {
-  const player = await findPlayer(site.db, null, id);
+export async function describePlayer(
+  site: Site,
+  id: string,
+  language: Language,
+): Promise<LinkPreview | null> {
+  const player = await findPlayer(site.db, site.now(), null, id);
   if (!player) return null;
   const { nickname, card, photoUrl } = player;
   const style = `${levelNames[card.level][language]} ${playstyleNames[card.playstyle][language]}`;

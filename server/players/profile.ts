@@ -1,9 +1,11 @@
-import type { Selectable } from 'kysely';
+import { sql } from 'kysely';
+import type { RawBuilder, Selectable } from 'kysely';
 import { etiquetteScore } from '@core/card/etiquette';
 import type { Card, Player } from '@core/card/types';
 import type { Standing } from '@core/games/types';
 import { confirmationOf, levelSuggestedBy } from '@core/ratings/confirmation';
 import type { TagCounts } from '@core/ratings/types';
+import { STORED_AS_LIVE } from '../games/gameSql';
 import { visibleTo } from '../platform/database/fragments';
 import type { Db } from '../platform/database/types';
 import type { CardsTable, StandingsTable } from './tables';
@@ -57,8 +59,16 @@ export function standingOf(
   };
 }
 
+/** Games that have finished by themselves, which the sweep has yet to add to `standings`. */
+function unsweptGames(now: Date, playerId: string, states: string[]): RawBuilder<number> {
+  return sql`(select count(*)::int from games join entries on entries.game_id = games.id
+    where ${STORED_AS_LIVE} and games.auto_finish_at <= ${now}
+      and entries.user_id = ${playerId} and entries.state = any(${states}::text[]))`;
+}
+
 export async function findPlayer(
   db: Db,
+  now: Date,
   viewerId: string | null,
   playerId: string,
 ): Promise<Player | undefined> {
@@ -66,6 +76,10 @@ export async function findPlayer(
     .selectFrom('cards')
     .innerJoin('standings', 'standings.userId', 'cards.userId')
     .selectAll()
+    .select([
+      unsweptGames(now, playerId, ['host', 'approved']).as('unswept'),
+      unsweptGames(now, playerId, ['host']).as('unsweptHosted'),
+    ])
     .where('cards.userId', '=', playerId)
     .where(visibleTo(viewerId, 'cards.userId'))
     .executeTakeFirst();
@@ -77,11 +91,11 @@ export async function findPlayer(
     photoUrl,
     isSample,
     card: cardOf(row),
-    ...standingOf(row),
-    gamesHosted: row.gamesHosted,
-tags: { ...NO_TAGS, ...row.tags },
-recentTags: { ...NO_TAGS, ...row.recentTags },
-confirmed: confirmationOf(row.verdicts),
-suggestedLevel: viewerId === playerId ? levelSuggestedBy(row.verdicts, row.level) : null,
+    ...standingOf({ ...row, gamesFinished: row.gamesFinished + row.unswept }),
+    gamesHosted: row.gamesHosted + row.unsweptHosted,
+    tags: { ...NO_TAGS, ...row.tags },
+    recentTags: { ...NO_TAGS, ...row.recentTags },
+    confirmed: confirmationOf(row.verdicts),
+    suggestedLevel: viewerId === playerId ? levelSuggestedBy(row.verdicts, row.level) : null,
   };
 }

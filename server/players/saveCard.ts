@@ -4,6 +4,7 @@ import type { CardInput } from '@core/card/schemas';
 import type { Mini } from '@core/card/types';
 import { Refusal } from '@core/refusal';
 import { foldText } from '@core/text';
+import { reviewWaitlists } from '../games/changeGames';
 import { attachUploads } from '../media/attach';
 import { lockName, violates } from '../platform/database/transactions';
 import type { Db, Tx } from '../platform/database/types';
@@ -80,6 +81,7 @@ export async function saveCard(tx: Tx, now: Date, userId: string, input: CardInp
 
   if (!before) await tx.insertInto('standings').values({ userId }).execute();
   if (before && before.level !== level) {
+    await reviewWaitlists(tx, now, [userId]);
     await forgetLevelVerdicts(tx, userId);
   }
   if (before?.overall !== overall) await recordOverall(tx, now, userId, overall);
