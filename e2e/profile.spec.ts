@@ -81,3 +81,20 @@ test('my card is shared as an image, and as a link that has a preview', async ({
     '<b>"슛" · 60 OVR SG',
   );
 });
+
+test('a profile leads to a chat, and blocking leaves it', async ({ server, openApp }) => {
+  const other = await server.newPlayer();
+  const page = await openApp(await server.newPlayer(), `/player/${other.id}`);
+  await button(page, 'Message').click();
+  await expect(page).toHaveURL(/\/conversation\//);
+  await button(page, 'Back').click();
+  await button(page, 'More').click();
+  await page.getByRole('button', { name: /^Block/ }).click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: /^Block/ })
+    .click();
+  await expect(page).toHaveURL('/');
+  await page.goto(`/player/${other.id}`);
+  await expect(page.getByText('Nothing here')).toBeVisible();
+});

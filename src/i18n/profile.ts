@@ -28,6 +28,7 @@ export const profileStrings = {
   edit: { en: 'Edit card', ko: '카드 수정' },
   myGames: { en: 'My games', ko: '내 게임' },
   settings: { en: 'Settings', ko: '설정' },
+  message: { en: 'Message', ko: '메시지 보내기' },
   compare: { en: 'Compare', ko: '비교하기' },
   compareTitle: { en: 'Compared with my card', ko: '내 카드와 비교' },
   me: { en: 'Me', ko: '나' },

@@ -67,7 +67,7 @@ describeOnPostgres('simultaneous ratings and cards', (server) => {
       .execute();
     expect(
       counts
-        .flatMap(({ level, value, players: count }) => Array(count).fill(level + value))
+        .flatMap(({ level, value, players: count }) => Array<string>(count).fill(level + value))
         .toSorted(),
     ).toEqual(cards.map(({ level, three }) => level + three).toSorted());
   });

@@ -80,6 +80,7 @@ export function OwnProfile({ id, tab }: { id: string; tab?: boolean }): ReactEle
         <QueryGap query={query} />
       )}
       <Column spacing="none">
+        <MenuRow icon="calendar" label={words.myGames} onPress={() => router.push('/my-games')} />
         <MenuRow
           icon="settingsCog"
           label={words.settings}

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import type { Player } from '@core/card/types';
+import { useOpenChat } from '@/api/chat';
 import { codeOf } from '@/api/failure';
 import { usePlayer } from '@/api/players';
 import { useMe } from '@/api/session';
@@ -49,6 +50,7 @@ function OtherProfile({ player }: { player: Player }): ReactElement {
     owner: player,
     onBlocked: goBack,
   });
+  const chat = useOpenChat();
   const path = `/player/${player.id}`;
   const turn = (): void => setTurns(turns + 1);
   return (
@@ -85,6 +87,15 @@ function OtherProfile({ player }: { player: Player }): ReactElement {
         />
       </Row>
       <Reputation player={player} />
+      <Button
+        small
+        writes
+        ink="blue"
+        icon="messageText"
+        label={words.message}
+        busy={chat.isPending}
+        onPress={() => chat.run({ userId: player.id, subjectType: 'direct' })}
+      />
       {menuOpen && (
         <MenuSheet
           title={player.nickname}
