@@ -1,8 +1,8 @@
 import { plainImage } from '@testing/photos';
 import { TEST_PASSWORD } from '@testing/testSite';
 import { expect, test } from './fixtures';
+import { button } from './gameHelpers';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const card = (page) => page.getByRole('img', { name: /overall \d+/ });
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from './fixtures';
+import { button } from './gameHelpers';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const card = (page) => page.getByRole('img', { name: /overall \d+/ });
 
 /** Edits my card from overall 60 to 77, and returns each overall that the full card then shows. */

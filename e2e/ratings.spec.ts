@@ -1,8 +1,7 @@
 import { DAY } from '@core/time';
 import { newPlayers, playGame } from '@testing/playedGame';
 import { expect, test } from './fixtures';
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { button } from './gameHelpers';
 
 test('Acceptance check 6: Rating window', async ({ server, openApp }) => {
   const [host, guest] = await newPlayers(server, 2);
