@@ -1,0 +1,131 @@
+/** What the web map draws by itself: the search radius, district names and pins. */
+import * as L from 'leaflet';
+import { DISTRICTS, districtName } from '@core/courts/districts';
+import type { Point } from '@core/courts/types';
+import type { Language } from '@core/language';
+import { STROKE, TOUCH_SIZE, colors, faces } from '@/theme';
+import { PIN_SIZE } from './clusters';
+import type { Cluster } from './clusters';
+
+const PIXEL_TYPE = `12px/16px "${faces.pixel}", monospace`;
+const NAME_HEIGHT = 16;
+const NAME_LETTER_WIDTH: Record<Language, number> = { en: 7.5, ko: 12 };
+/** A name steps aside by one of these when a pin or another name has its place. */
+const NAME_SHIFTS = [0, 26, -26];
+
+/** Text goes in as text, so a court's name can never become markup. */
+function element(tag: string, style: Partial<CSSStyleDeclaration>, text = ''): HTMLElement {
+  const made = document.createElement(tag);
+  Object.assign(made.style, { boxSizing: 'border-box' }, style);
+  made.textContent = text;
+  return made;
+}
+
+function marker(
+  at: L.LatLngExpression,
+  html: HTMLElement,
+  iconSize: L.PointTuple,
+  options: L.MarkerOptions,
+): L.Marker {
+  const icon = L.divIcon({ html, iconSize, className: '' });
+  return L.marker(at, { icon, keyboard: false, ...options });
+}
+
+export function radiusLayer(centre: Point, radiusM: number): L.Layer {
+  const ring = (share: number, color: string): L.Circle =>
+    L.circle(centre, {
+      radius: radiusM * share,
+      color,
+      weight: STROKE,
+      dashArray: '4 5',
+      lineCap: 'butt',
+      fill: share === 1,
+      fillOpacity: 0.04,
+      interactive: false,
+    });
+  const dot = element('div', {
+    height: '100%',
+    background: colors.text,
+    border: `3px solid ${colors.blue}`,
+  });
+  return L.layerGroup([
+    ring(1, colors.gold),
+    ring(2 / 3, colors.line),
+    ring(1 / 3, colors.line),
+    marker(centre, dot, [14, 14], { interactive: false }),
+  ]);
+}
+
+export function pinMarker(cluster: Cluster, label: string): L.Marker {
+  const share = 100 / cluster.inks.length;
+  const stripes = cluster.inks.map(
+    (ink, at) => `${colors[ink]} ${at * share}% ${(at + 1) * share}%`,
+  );
+  const size = `${cluster.text ? PIN_SIZE : PIN_SIZE - 8}px`;
+  // Several courts look like a stack of pins.
+  const stack = `3px -3px 0 -1px ${colors.muted}, 3px -3px 0 1px ${colors.panel}`;
+  const face = element(
+    'span',
+    {
+      display: 'grid',
+      placeContent: 'center',
+      minWidth: size,
+      height: size,
+      border: `${STROKE}px solid ${colors.panel}`,
+      outline: cluster.selected ? `${STROKE}px solid ${colors.text}` : '',
+      boxShadow: cluster.pins.length > 1 ? stack : '',
+      background: `linear-gradient(90deg, ${stripes.join()})`,
+      color: colors.panel,
+      font: PIXEL_TYPE,
+    },
+    cluster.text,
+  );
+  const button = element('button', {
+    display: 'grid',
+    placeItems: 'center',
+    width: '100%',
+    height: '100%',
+    padding: '0',
+    border: '0',
+    background: 'none',
+    cursor: 'pointer',
+  });
+  button.setAttribute('aria-label', label);
+  button.append(face);
+  return marker(cluster, button, [TOUCH_SIZE, TOUCH_SIZE], { zIndexOffset: 1000 });
+}
+
+/** The names that are in view and find room clear of `obstacles` and of each other. */
+export function districtNamesLayer(map: L.Map, language: Language, obstacles: Point[]): L.Layer {
+  const boxAround = (middle: L.Point, width: number, height: number): L.Bounds =>
+    L.bounds(middle.subtract([width / 2, height / 2]), middle.add([width / 2, height / 2]));
+  const taken = obstacles.map((at) =>
+    boxAround(map.latLngToContainerPoint(at), PIN_SIZE, PIN_SIZE),
+  );
+  const [view, frame] = [map.getBounds(), L.bounds([0, 0], map.getSize())];
+
+  const names = DISTRICTS.filter((district) => view.contains(district)).flatMap((district) => {
+    const name = districtName(district, language);
+    const width = name.length * NAME_LETTER_WIDTH[language];
+    const { x, y } = map.latLngToContainerPoint(district);
+    const inset = width / 2 + 4;
+    const shownX = Math.min(Math.max(x, inset), map.getSize().x - inset);
+    const box = NAME_SHIFTS.map((shift) =>
+      boxAround(L.point(shownX, y + shift), width, NAME_HEIGHT),
+    ).find((place) => frame.contains(place) && !taken.some((other) => other.overlaps(place)));
+    if (!box) return [];
+    taken.push(box);
+    const style = {
+      color: colors.muted,
+      font: PIXEL_TYPE,
+      textAlign: 'center',
+      whiteSpace: 'nowrap',
+      textShadow: `0 0 3px ${colors.panel}, 1px 1px 0 ${colors.panel}`,
+    };
+    const text = element('div', style, name);
+    text.setAttribute('aria-hidden', 'true');
+    const at = map.containerPointToLatLng(box.getCenter());
+    return marker(at, text, [width, NAME_HEIGHT], { interactive: false });
+  });
+  return L.layerGroup(names);
+}
