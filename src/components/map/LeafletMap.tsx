@@ -7,7 +7,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { placeStrings } from '@/i18n/places';
 import { colors } from '@/theme';
-import { PIN_SPACING, clusterPins } from './clusters';
+import { PIN_SPACING, clusterPins, labelOf } from './clusters';
 import type { Cluster } from './clusters';
 import { districtNamesLayer, pinMarker, radiusLayer } from './leafletLayers';
 import type { MapEngineProps } from './mapTypes';
@@ -83,12 +83,9 @@ export default function LeafletMap(props: MapEngineProps & { dom?: DOMProps }): 
     if (map) frame(map);
   }, [map, lat, lng, radiusM, recentres]);
 
-  const press = useRef<(cluster: Cluster) => void>(undefined);
-  useEffect(() => {
-    press.current = (cluster) => {
-      if (!cluster.separable) return props.onPinPress(cluster.pins.map(({ id }) => id));
-      map?.fitBounds(L.latLngBounds(cluster.pins), { padding: [PIN_SPACING, PIN_SPACING] });
-    };
+  const press = useEffectEvent((cluster: Cluster) => {
+    if (!cluster.separable) return props.onPinPress(cluster.pins.map(({ id }) => id));
+    map?.fitBounds(L.latLngBounds(cluster.pins), { padding: [PIN_SPACING, PIN_SPACING] });
   });
 
   const clusters = useMemo(
@@ -103,17 +100,6 @@ export default function LeafletMap(props: MapEngineProps & { dom?: DOMProps }): 
     () => (showRadius ? radiusLayer({ lat, lng }, radiusM) : undefined),
     [showRadius, lat, lng, radiusM],
   );
-  const markers = useMemo(
-    () =>
-      L.layerGroup(
-        clusters.map((cluster) => {
-          const { length, 0: first } = cluster.pins;
-          const label = length > 1 ? placeStrings.cluster[language](length) : first.label;
-          return pinMarker(cluster, label).on('click', () => press.current?.(cluster));
-        }),
-      ),
-    [clusters, language],
-  );
   const names = useMemo(
     () => view && districtNamesLayer(view.map, language, [...clusters, { lat, lng }]),
     [view, language, clusters, lat, lng],
@@ -121,7 +107,14 @@ export default function LeafletMap(props: MapEngineProps & { dom?: DOMProps }): 
   useLayer(map, tiles);
   useLayer(map, radius);
   useLayer(map, names);
-  useLayer(map, markers);
+  useEffect(() => {
+    if (!map) return undefined;
+    const markers = clusters.map((cluster) =>
+      pinMarker(cluster, labelOf(cluster, language)).on('click', () => press(cluster)),
+    );
+    const layer = L.layerGroup(markers).addTo(map);
+    return () => void layer.remove();
+  }, [map, clusters, language]);
 
   return (
     <div

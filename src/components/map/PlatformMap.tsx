@@ -6,10 +6,9 @@ import MapView, { Circle, Marker } from 'react-native-maps';
 import type { LatLng, Region } from 'react-native-maps';
 import { METRES_PER_DEGREE, distanceM, reachOf } from '@core/courts/distance';
 import type { Point } from '@core/courts/types';
-import { placeStrings } from '@/i18n/places';
 import { STROKE, TOUCH_SIZE, colors, motionTimes, wash } from '@/theme';
 import { Text } from '../Text';
-import { PIN_SIZE, clusterPins } from './clusters';
+import { PIN_SIZE, clusterPins, labelOf } from './clusters';
 import type { Cluster } from './clusters';
 import type { MapEngineProps } from './mapTypes';
 
@@ -84,24 +83,21 @@ export function PlatformMap(props: MapEngineProps): ReactElement {
           </Marker>
         </>
       )}
-      {clusters.map((cluster) => {
-        const { length, 0: first } = cluster.pins;
-        return (
-          <Marker
-            // Android draws a marker to a bitmap, so one that looks different must be a new marker.
-            key={[first.id, cluster.text, cluster.inks, cluster.selected].join()}
-            coordinate={toLatLng(cluster)}
-            anchor={MIDDLE}
-            zIndex={1}
-            stopPropagation
-            accessibilityRole="button"
-            accessibilityLabel={length > 1 ? placeStrings.cluster[language](length) : first.label}
-            onPress={() => press(cluster)}
-          >
-            <PinFace cluster={cluster} />
-          </Marker>
-        );
-      })}
+      {clusters.map((cluster) => (
+        <Marker
+          // Android draws a marker to a bitmap, so one that looks different must be a new marker.
+          key={[cluster.pins[0].id, cluster.text, cluster.inks, cluster.selected].join()}
+          coordinate={toLatLng(cluster)}
+          anchor={MIDDLE}
+          zIndex={1}
+          stopPropagation
+          accessibilityRole="button"
+          accessibilityLabel={labelOf(cluster, language)}
+          onPress={() => press(cluster)}
+        >
+          <PinFace cluster={cluster} />
+        </Marker>
+      ))}
     </MapView>
   );
 }

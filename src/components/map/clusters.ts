@@ -1,6 +1,8 @@
 /** Pins that would cover each other at the map's scale become one, so that each can be tapped. */
 import { METRES_PER_DEGREE, distanceM, radians } from '@core/courts/distance';
 import type { Point } from '@core/courts/types';
+import type { Language } from '@core/language';
+import { placeStrings } from '@/i18n/places';
 import type { Ink } from '@/theme';
 import type { MapPin } from './mapTypes';
 
@@ -48,4 +50,8 @@ export function clusterPins(pins: MapPin[], metresPerPixel: number): Cluster[] {
     else groups.push([pin]);
   }
   return groups.map(clusterOf);
+}
+
+export function labelOf({ pins }: Cluster, language: Language): string {
+  return pins.length > 1 ? placeStrings.cluster[language](pins.length) : pins[0].label;
 }
