@@ -30,7 +30,13 @@ export const matchInks: Record<Match['grade'], Ink> = {
 };
 
 /** A game that carries a `match` also says why it suits. */
-export function GameListRow({ game }: { game: ListedGame }): ReactElement {
+export function GameListRow({
+  game,
+  onPress = openGame,
+}: {
+  game: ListedGame;
+  onPress?(game: GameRow): void;
+}): ReactElement {
   const words = useWords(gameRowStrings);
   const formats = useFormats();
   const language = useLanguage();
@@ -46,7 +52,7 @@ export function GameListRow({ game }: { game: ListedGame }): ReactElement {
   return (
     <Tappable
       label={null}
-      onPress={() => openGame(game)}
+      onPress={() => onPress(game)}
       style={[panelStyle, styles.row, match && { borderColor: colors[matchInks[match.grade]] }]}
     >
       <Row spread wrap>
