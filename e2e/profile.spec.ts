@@ -98,3 +98,13 @@ test('a profile leads to a chat, and blocking leaves it', async ({ server, openA
   await page.goto(`/player/${other.id}`);
   await expect(page.getByText('Nothing here')).toBeVisible();
 });
+
+test('offline, my card still shows and turns over', async ({ server, openApp }) => {
+  const page = await openApp(await server.newPlayer(), '/profile');
+  await expect(card(page)).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Flip card').click();
+  await expect(page.getByText('This will load once you are back online.')).toBeVisible();
+  await button(page, 'Flip back').click();
+  await expect(card(page)).toBeVisible();
+});

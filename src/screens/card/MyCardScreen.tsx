@@ -7,8 +7,9 @@ import { useMe } from '@/api/session';
 import { Button } from '@/components/Button';
 import { CardArt } from '@/components/card/CardArt';
 import { CardFrame } from '@/components/card/CardFrame';
+import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
-import { MenuRow } from '@/components/MenuRow';
+
 import { Screen } from '@/components/shell/Screen';
 import { Text } from '@/components/Text';
 import { commonStrings } from '@/i18n/common';
@@ -23,7 +24,18 @@ export default function MyCardScreen(): ReactElement {
   const me = useMe();
   if (me?.card) return <OwnProfile key={me.id} id={me.id} tab />;
   return (
-    <Screen tab scroll title={common.tabProfile}>
+    <Screen
+      tab
+      scroll
+      title={common.tabProfile}
+      actions={
+        <IconButton
+          icon="settingsCog"
+          label={words.settings}
+          onPress={() => router.push('/settings')}
+        />
+      }
+    >
       <Column>
         <CardFrame frame="gold">
           <Column aria-hidden>
@@ -41,7 +53,6 @@ export default function MyCardScreen(): ReactElement {
         </CardFrame>
       </Column>
       <Button label={me ? common.buildCard : common.signIn} onPress={() => requireCard('/')} />
-      <MenuRow icon="settingsCog" label={words.settings} onPress={() => router.push('/settings')} />
     </Screen>
   );
 }

@@ -50,7 +50,16 @@ export function OwnProfile({ id, tab }: { id: string; tab?: boolean }): ReactEle
       tab={tab}
       title={common.tabProfile}
       actions={
-        player && <IconButton icon="upload" label={common.share} onPress={() => setSharing(true)} />
+        <>
+          {player && (
+            <IconButton icon="upload" label={common.share} onPress={() => setSharing(true)} />
+          )}
+          <IconButton
+            icon="settingsCog"
+            label={words.settings}
+            onPress={() => router.push('/settings')}
+          />
+        </>
       }
     >
       {player ? (
@@ -81,11 +90,6 @@ export function OwnProfile({ id, tab }: { id: string; tab?: boolean }): ReactEle
       )}
       <Column spacing="none">
         <MenuRow icon="calendar" label={words.myGames} onPress={() => router.push('/my-games')} />
-        <MenuRow
-          icon="settingsCog"
-          label={words.settings}
-          onPress={() => router.push('/settings')}
-        />
       </Column>
       {sharing && player && (
         <MenuSheet

@@ -73,7 +73,7 @@ function OtherProfile({ player }: { player: Player }): ReactElement {
         <Button
           small
           grow
-          icon="scale"
+          icon="chart"
           label={words.compare}
           onPress={() => setComparing(requireCard(path))}
         />
