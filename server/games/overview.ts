@@ -23,8 +23,8 @@ async function readPins(db: Db, search: Search): Promise<CourtPin[]> {
       near.distance_m, here.count, here.levels, here.game_id
     from ${searchedCourts(search)} as near
     cross join lateral (
-      select count(*), array_agg(distinct level) as levels, (array_agg(id))[1] as game_id
-      from (select id, level from ${listedAtCourt(search, search.query)} order by start_at, id) as listed
+      select count(*), array_agg(distinct level) as levels, (array_agg(id order by start_at, id))[1] as game_id
+      from ${listedAtCourt(search, search.query)}
     ) as here
     where here.count > 0 order by near.distance_m limit ${sql.lit(MAX_PINS + 1)}`.execute(db);
   return rows.map((pin) => ({
