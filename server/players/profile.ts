@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { RawBuilder, Selectable } from 'kysely';
 import { etiquetteScore } from '@core/card/etiquette';
-import type { Card, Player } from '@core/card/types';
+import { ATTRIBUTES } from '@core/card/types';
+import type { Attributes, Card, Player } from '@core/card/types';
 import type { Standing } from '@core/games/types';
 import { confirmationOf, levelSuggestedBy } from '@core/ratings/confirmation';
 import type { TagCounts } from '@core/ratings/types';
@@ -13,34 +14,9 @@ import type { CardsTable, StandingsTable } from './tables';
 const NO_TAGS: TagCounts = { 'on-time': 0, 'fair-play': 0, 'good-communication': 0, 'no-show': 0 };
 
 export function cardOf(row: Selectable<CardsTable>): Card {
-  const {
-    position,
-    playstyle,
-    level,
-    three,
-    mid,
-    dribble,
-    pass,
-    speed,
-    stamina,
-    defense,
-    overall,
-    look,
-  } = row;
-  return {
-    position,
-    playstyle,
-    level,
-    three,
-    mid,
-    dribble,
-    pass,
-    speed,
-    stamina,
-    defense,
-    overall,
-    look,
-  };
+  const { position, playstyle, level, overall, look } = row;
+  const attributes = Object.fromEntries(ATTRIBUTES.map((name) => [name, row[name]])) as Attributes;
+  return { position, playstyle, level, ...attributes, overall, look };
 }
 
 export function standingOf(

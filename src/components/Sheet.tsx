@@ -4,7 +4,9 @@ import { MenuRow } from './MenuRow';
 import type { MenuItem } from './MenuRow';
 
 // The sheet library brings the animation runtime, which the first screen does not need.
-const SheetFrame = lazy(() => import('./SheetFrame'));
+const SheetFrame = lazy(async () => ({
+  default: (await import('./withAnimationRuntime')).SheetFrame,
+}));
 
 export interface SheetProps {
   title: string;

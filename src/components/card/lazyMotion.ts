@@ -1,9 +1,9 @@
 /** The animation runtime is large, so it loads only for a card that is about to move. */
 import { lazy } from 'react';
 import type { ComponentType, ReactNode } from 'react';
-import type * as Motion from './CardMotion';
+import type * as Motion from '../withAnimationRuntime';
 
-export const loadMotion = (): Promise<typeof Motion> => import('./CardMotion');
+export const loadMotion = (): Promise<typeof Motion> => import('../withAnimationRuntime');
 
 export const Tally = lazy(async () => ({ default: (await loadMotion()).Tally }));
 

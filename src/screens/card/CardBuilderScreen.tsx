@@ -16,7 +16,7 @@ import { NicknameField } from '@/components/card/builder/NicknameField';
 import { PhotoChoice } from '@/components/card/builder/PhotoChoice';
 import { RoleFields } from '@/components/card/builder/RoleFields';
 import { SkillFields } from '@/components/card/builder/SkillFields';
-import { requestCountUp } from '@/components/card/countUp';
+import { tallyFrom } from '@/components/card/tallyStart';
 import { loadMotion } from '@/components/card/lazyMotion';
 import { COUNT_TIME } from '@/components/card/Overall';
 import { useForm } from '@/components/forms/useForm';
@@ -63,7 +63,7 @@ function Builder({ onRevert }: { onRevert(): void }): ReactElement {
     buzz('success');
     showToast(words.saved(card.overall));
     if (!before) return setFirstSaved(true);
-    requestCountUp(card.overall > before.overall ? before.overall : LOWEST_OVERALL);
+    tallyFrom(card.overall > before.overall ? before.overall : LOWEST_OVERALL);
     goBack();
   };
   const form = useForm({

@@ -9,7 +9,7 @@ import { usePlayer } from '@/api/players';
 import { useSharePage } from '@/api/site';
 import { showToast } from '@/api/toasts';
 import { Button } from '@/components/Button';
-import { useCountUp } from '@/components/card/countUp';
+import { useTallyStart } from '@/components/card/tallyStart';
 import { Reputation } from '@/components/card/Reputation';
 import { TwoSidedCard } from '@/components/card/TwoSidedCard';
 import { IconButton } from '@/components/IconButton';
@@ -34,7 +34,7 @@ export function OwnProfile({ id, tab }: { id: string; tab?: boolean }): ReactEle
   const card = useRef<View>(null);
   const [turns, setTurns] = useState(0);
   const [sharing, setSharing] = useState(false);
-  const countFrom = useCountUp(useCallback(() => setTurns(0), []));
+  const countFrom = useTallyStart(useCallback(() => setTurns(0), []));
   // A tab stays mounted, and co-players may have rated since it was last seen.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 

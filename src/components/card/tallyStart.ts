@@ -4,11 +4,11 @@ import { useCallback, useState } from 'react';
 let pending: number | undefined;
 
 /** After an edit: the next time my card is on screen, its overall counts from here. */
-export function requestCountUp(from: number): void {
+export function tallyFrom(from: number): void {
   pending = from;
 }
 
-export function useCountUp(onStart: () => void): number | undefined {
+export function useTallyStart(onStart: () => void): number | undefined {
   const [from, setFrom] = useState<number>();
   useFocusEffect(
     useCallback(() => {
