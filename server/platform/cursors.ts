@@ -1,4 +1,6 @@
 /** Keyset cursors: opaque to callers, and checked like any other input when they come back. */
+import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import type { Schema } from 'yup';
 import type { Page } from '@core/paging';
 import { Refusal } from '@core/refusal';
@@ -41,4 +43,17 @@ export function toPage<Row, Item>(
     items: rows.slice(0, limit).map(itemOf),
     nextCursor: last ? Buffer.from(JSON.stringify(positionOf(last))).toString('base64url') : null,
   };
+}
+
+/** `toPage` as a SQL aggregate that gives JSON text, over rows numbered from 1 in a column `place`. */
+export function sqlPageJson(
+  item: RawBuilder<unknown>,
+  position: RawBuilder<unknown>,
+  limit: number,
+): RawBuilder<string> {
+  const last = sql`${limit}::int`;
+  return sql`'{"items":[' || coalesce(string_agg(${item}::text, ',' order by place) filter (where place <= ${last}), '')
+    || '],"nextCursor":' || case when count(*) <= ${last} then 'null' else
+      '"' || translate(encode(convert_to(min(${position}::text) filter (where place = ${last}), 'utf8'), 'base64'), E'+/=\\n', '-_') || '"'
+    end || '}'`;
 }

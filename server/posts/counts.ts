@@ -14,11 +14,10 @@ export async function addToCounts(
   await rerank(tx, now, [postId]);
 }
 
-/** Comments change only under their post's lock. Undefined if the comment is gone. */
-export async function lockPostOfComment(tx: Tx, commentId: string): Promise<string | undefined> {
-  const { rows } = await sql<{ id: string }>`select id from posts
+/** Comments change only under their post's lock. */
+export async function lockPostOfComment(tx: Tx, commentId: string): Promise<void> {
+  await sql`select from posts
     where id = (select post_id from comments where id = ${commentId}) for no key update`.execute(
     tx,
   );
-  return rows[0]?.id;
 }

@@ -1,10 +1,10 @@
 export const posts = `
 -- Each character and each pair of neighbours, as numbers. Trigrams cannot find a two-syllable word.
 create function text_grams(folded text) returns bigint[] language sql immutable strict parallel safe cost 1000
-return array(
-  select unnest(array[ascii(letter), (ascii(letter)::bigint << 21) + ascii(coalesce(nullif(following, ' '), ''))])
+return array_remove(array(
+  select unnest(array[ascii(letter), (ascii(letter)::bigint << 21) + ascii(nullif(following, ' '))])
   from string_to_array(folded, null) letters, unnest(letters, letters[2:]) pair (letter, following)
-  where letter <> ' ');
+  where letter <> ' '), null);
 
 -- The free space lets a like change its count in place, without touching the indexes.
 create table posts (
