@@ -40,7 +40,9 @@ test('a player who left may rejoin, and one who was removed or is suspended may 
   expect(stance({}, start - DAY, { status: 'suspended', card: null })).toBe('suspended');
 });
 
-test('the host can finish from the start', () => {
+test('the host invites while somebody could join, and can finish from the start', () => {
+  expect(stance({ myState: 'host' })).toBe('invite');
+  expect(stance({ myState: 'host', status: 'full' })).toBe('host');
   expect(stance({ myState: 'host' }, start - 1)).toBe('host');
   expect(stance({ myState: 'host' }, start)).toBe('finish');
 });

@@ -77,7 +77,7 @@ export function BelowRoster({ game, now }: SectionsProps): ReactElement {
         <Button
           small
           ink="blue"
-          icon="scale"
+          icon="users"
           label={words.teams}
           onPress={() => router.push(`${gamePage(game.id)}/teams`)}
         />

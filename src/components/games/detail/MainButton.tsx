@@ -42,7 +42,7 @@ export function MainButton({ game, stance, joining }: MainButtonProps): ReactEle
           onPress={() => void joining.join({ waitlist: false })}
         />
       );
-    case 'host':
+    case 'invite':
       return (
         <Button
           grow
@@ -62,6 +62,8 @@ export function MainButton({ game, stance, joining }: MainButtonProps): ReactEle
           onPress={() => router.push(`${gamePage(game.id)}/rate`)}
         />
       );
+    case 'host':
+      return <Verdict label={states.host} ink="gold" icon="crown" />;
     case 'approved':
       return <Verdict label={states.approved} ink="green" icon="check" beat={joining.justSeated} />;
     case 'pending':

@@ -2,7 +2,7 @@
 import type { Me } from '@core/accounts/types';
 import { canFinish, isOnRoster, joinRefusal } from '@core/games/rules';
 import type { JoinRefusal, JoinableGame } from '@core/games/rules';
-import { autoFinishOf, statusAt } from '@core/games/timing';
+import { autoFinishOf, cutOffOf, statusAt } from '@core/games/timing';
 import { ratingWindow } from '@core/ratings/rules';
 
 /** The refusals that keep a player out, and that the screen explains. */
@@ -10,6 +10,7 @@ type Barrier = Exclude<JoinRefusal, 'wrong_state' | 'level_gap'> | 'suspended';
 
 export type Stance =
   | 'join'
+  | 'invite'
   | 'host'
   | 'finish'
   | 'approved'
@@ -39,7 +40,8 @@ export function stanceOf(game: StancedGame, me: Me | null, now: number): Stance 
   if (status === 'cancelled') return 'cancelled';
   if (status === 'finished' || refusal === 'wrong_state')
     return canRate(game, now) ? 'rate' : 'finished';
-  if (myState === 'host') return canFinish(game, now) ? 'finish' : 'host';
+  if (canFinish(game, now)) return 'finish';
+  if (myState === 'host') return status === 'open' && now < cutOffOf(game) ? 'invite' : 'host';
   if (myState === 'approved' || myState === 'pending' || myState === 'waitlisted') return myState;
   if (me?.status === 'suspended') return 'suspended';
   return refusal === null || refusal === 'level_gap' ? 'join' : refusal;
