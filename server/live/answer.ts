@@ -4,10 +4,9 @@ import { messageSchema } from '@core/chat/schemas';
 import { id } from '@core/fields';
 import { Refusal } from '@core/refusal';
 import { checkInput } from '@core/validation';
-import { sendMessage } from '../chat/send';
 import { asRefusal } from '../platform/http/errors';
-import { spendRate } from '../platform/rateLimits';
 import type { Site } from '../platform/site';
+import type { PostMessage } from './mailroom';
 import type { Peer, Peers } from './peers';
 
 const UNREADABLE = {
@@ -16,6 +15,12 @@ const UNREADABLE = {
 };
 
 const watchSchema = yup.object({ gameId: id().nullable().defined() });
+
+interface Hub {
+  site: Site;
+  peers: Peers;
+  post: PostMessage;
+}
 
 interface UncheckedFrame {
   type?: unknown;
@@ -36,16 +41,14 @@ function checked<Value>(schema: yup.Schema<Value>, data: unknown): Value {
   return result.value;
 }
 
-async function act(site: Site, peers: Peers, peer: Peer, frame: UncheckedFrame): Promise<void> {
+async function act({ peers, post }: Hub, peer: Peer, frame: UncheckedFrame): Promise<void> {
   switch (frame.type) {
     case 'ping':
       return peers.send([peer], { type: 'pong', data: {} });
     case 'game.watch':
       return peers.watch(peer, checked(watchSchema, frame.data).gameId);
     case 'message.send': {
-      const input = checked(messageSchema, frame.data);
-      await spendRate(site, 'messages', peer.userId);
-      const earlier = await site.transact((tx) => sendMessage(tx, site.now(), peer.userId, input));
+      const earlier = await post({ ...checked(messageSchema, frame.data), senderId: peer.userId });
       // A repeat means that the sender missed the echo, so they alone get it again.
       return earlier && peers.send([peer], { type: 'message.new', data: earlier });
     }
@@ -54,11 +57,12 @@ async function act(site: Site, peers: Peers, peer: Peer, frame: UncheckedFrame):
   }
 }
 
-export async function answer(site: Site, peers: Peers, peer: Peer, text: string): Promise<void> {
+export async function answer(hub: Hub, peer: Peer, text: string): Promise<void> {
+  const { site, peers } = hub;
   if (!peers.all.has(peer)) return;
   const frame = parse(text);
   try {
-    await act(site, peers, peer, frame);
+    await act(hub, peer, frame);
   } catch (error) {
     const refusal = asRefusal(error);
     if (refusal !== error) site.log.error({ err: error }, 'frame failed');

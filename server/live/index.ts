@@ -15,6 +15,7 @@ import { languageOf } from '../platform/http/api';
 import type { Site } from '../platform/site';
 import { answer } from './answer';
 import { Batcher } from './batcher';
+import { openMailroom } from './mailroom';
 import { Peers } from './peers';
 import type { Peer } from './peers';
 import { startRelay } from './relay';
@@ -39,6 +40,7 @@ export const live: Area = {
   async routes(api, site) {
     const peers = new Peers();
     const relay = startRelay(site, peers);
+    const hub = { site, peers, post: openMailroom(site) };
     const inboxes = new Set<Batcher<string>>();
     const heartbeat = setInterval(() => relay.heartbeat(), HEARTBEAT).unref();
 
@@ -49,7 +51,7 @@ export const live: Area = {
       const inbox = new Batcher<string>(async (frames) => {
         inboxes.add(inbox);
         socket.pause();
-        for (const frame of frames) await answer(site, peers, peer, frame);
+        for (const frame of frames) await answer(hub, peer, frame);
         socket.resume();
         inboxes.delete(inbox);
       });

@@ -1,14 +1,25 @@
 /** What the sockets ask of the database, each for many users in one statement. */
 import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import type { Message } from '@core/chat/types';
 import type { Badges } from '@core/live/frames';
 import { messageJson, unreadMessagesOf } from '../chat/chatSql';
 import { unreadNoticesOf } from '../notifications/noticeSql';
+import { rowsOf } from '../platform/database/fragments';
 import type { Db } from '../platform/database/types';
+
+function idRows(ids: string[]): RawBuilder<unknown> {
+  return rowsOf(
+    ids.map((id) => ({ id })),
+    { id: 'uuid' },
+  );
+}
 
 export async function findMessages(db: Db, ids: string[]): Promise<Map<string, Message>> {
   const { rows } = await sql<{ message: Message }>`
-    select ${messageJson} as message from messages where id = any(${ids}::uuid[])`.execute(db);
+    select ${messageJson} as message from ${idRows(ids)} asked join messages using (id)`.execute(
+    db,
+  );
   return new Map(rows.map(({ message }) => [message.id, message]));
 }
 
@@ -18,7 +29,7 @@ export async function countBadges(
 ): Promise<(Badges & { userId: string })[]> {
   const { rows } = await sql<Badges & { userId: string }>`
     select reader.id as user_id, ${unreadMessagesOf('reader.id')} as messages, ${unreadNoticesOf('reader.id')} as notifications
-    from unnest(${userIds}::uuid[]) reader (id)`.execute(db);
+    from ${idRows(userIds)} reader`.execute(db);
   return rows;
 }
 
@@ -35,7 +46,7 @@ export async function findUnreadFrom(db: Db, userIds: string[]): Promise<string[
 
 export async function findEndedSessions(db: Db, sessionIds: string[]): Promise<Set<string>> {
   const { rows } = await sql<{ id: string }>`
-    select asked.id from unnest(${sessionIds}::uuid[]) asked (id)
+    select asked.id from ${idRows(sessionIds)} asked
     where not exists (select from sessions where sessions.id = asked.id)`.execute(db);
   return new Set(rows.map(({ id }) => id));
 }

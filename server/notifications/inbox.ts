@@ -9,7 +9,7 @@ import { isoTime } from '../platform/database/fragments';
 import type { Db, Tx } from '../platform/database/types';
 import { publish } from '../platform/events';
 import type { Sweep } from '../platform/sweeps';
-import { actorShows, fromShownGame, noticeShows } from './noticeSql';
+import { actorShows, fromShownGame, fromShownPost, noticeShows } from './noticeSql';
 
 export const NOTICE_LIFETIME = 60 * DAY;
 const SWEEP_BATCH = 2000;
@@ -25,7 +25,8 @@ export async function listNotices(
   const { rows } = await sql<Notice & { seq: number; detail: NoticeDetail }>`
     select id, seq, type, read, ${isoTime('created_at')} as created_at, game_id, post_id, comment_id, detail,
       (select mini from cards where cards.user_id = notifications.actor_id and ${actorShows}) as actor,
-      ${fromShownGame(sql`title`)} as title,
+      coalesce(${fromShownGame(sql`title`)}, ${fromShownPost(sql`title`)}) as title,
+      case when type = 'like' then ${fromShownPost(sql`like_count`)} end as count,
       (select ${isoTime('start_at')} from games where games.id = notifications.game_id) as start_at
     from notifications
     where user_id = ${viewerId} and seq < ${below} and ${noticeShows}

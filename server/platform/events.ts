@@ -21,11 +21,16 @@ export type SiteEvent =
 /** `gap` follows a break in listening, during which events may have been missed. */
 export type SiteEvents = EventEmitter<{ event: [SiteEvent]; gap: [] }>;
 
-export async function publish(tx: Tx, event: SiteEvent): Promise<void> {
-  for (let start = 0; start < event.userIds.length; start += IDS_PER_EVENT) {
-    const part = { ...event, userIds: event.userIds.slice(start, start + IDS_PER_EVENT) };
-    await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(part)})`.execute(tx);
+export async function publish(tx: Tx, ...events: SiteEvent[]): Promise<void> {
+  const payloads: string[] = [];
+  for (const event of events) {
+    for (let start = 0; start < event.userIds.length; start += IDS_PER_EVENT) {
+      const userIds = event.userIds.slice(start, start + IDS_PER_EVENT);
+      payloads.push(JSON.stringify({ ...event, userIds }));
+    }
   }
+  if (payloads.length > 0)
+    await sql`select pg_notify(${CHANNEL}, unnest(${payloads}::text[]))`.execute(tx);
 }
 
 export async function subscribe(engine: Engine): Promise<SiteEvents> {

@@ -34,3 +34,21 @@ export function visibleToColumn(viewerColumn: string, ownerColumn: string): RawB
       where concealed.id = ${owner} and (concealed.hidden or concealed.status = 'deleted') and concealed.id <> ${viewer})
     and not exists (select from blocks where blocker_id = ${viewer} and blocked_id = ${owner}))`;
 }
+
+/**
+ * Objects as a table of these typed columns, with each one's index as `place`. The subqueries hide
+ * the arrays' length from the planner, which would otherwise plan the statement anew on every call.
+ */
+export function rowsOf<Item>(
+  items: Item[],
+  types: Partial<Record<keyof Item & string, 'uuid' | 'int' | 'text'>>,
+): RawBuilder<unknown> {
+  const names = Object.keys(types) as (keyof Item & string)[];
+  const arrays = names.map(
+    (name) =>
+      sql`(select ${items.map((item) => item[name] ?? null)}::${sql.raw(`${types[name]}[]`)})`,
+  );
+  const columns = sql.join(names.map((name) => sql.ref(name)));
+  return sql`(select ${columns}, ordinal - 1 as place
+    from unnest(${sql.join(arrays)}) with ordinality given (${columns}, ordinal))`;
+}
