@@ -28,7 +28,7 @@ export interface Search extends Point {
   includeFull?: true;
 }
 
-const useStoredFilters = deviceStore<Filters>('filters', {
+export const useStoredFilters = deviceStore<Filters>('filters', {
   radiusKm: 3,
   day: 'any',
   level: null,

@@ -5,8 +5,7 @@ export const courtStrings = {
   change: { en: 'Change', ko: '변경' },
   changeCourt: { en: 'Change the court', ko: '코트 변경' },
   keep: { en: (name: string) => `Keep ${name}`, ko: (name: string) => `${name} 그대로 두기` },
-  search: { en: 'Search courts', ko: '코트 검색' },
-  searchExample: { en: 'Search by name or address', ko: '코트 이름이나 주소로 검색' },
+  search: { en: 'Search courts', ko: '코트 이름이나 주소로 검색' },
   noMatch: {
     en: 'No court by that name. Try fewer words, or add it.',
     ko: '그런 코트가 없어요. 검색어를 줄이거나 직접 추가해 보세요.',

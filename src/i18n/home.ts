@@ -75,6 +75,10 @@ export const homeStrings = {
     en: (count: number) => `${games(count)} with a waitlist`,
     ko: (count: number) => `대기 가능한 게임 ${capped(count)}개`,
   },
+  browse: {
+    en: (area: string) => `Browse ${area}, Seoul`,
+    ko: (area: string) => `서울 ${area} 둘러보기`,
+  },
   nearest: {
     en: (court: string) => `Nearest games: ${court}`,
     ko: (court: string) => `가장 가까운 게임: ${court}`,

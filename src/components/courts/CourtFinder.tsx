@@ -8,10 +8,9 @@ import { useOrigin } from '@/api/origin';
 import { locate } from '@/device/location';
 import { courtStrings } from '@/i18n/courts';
 import { useWords } from '@/i18n/strings';
-import { STROKE, gap } from '@/theme';
+import { STROKE } from '@/theme';
 import { Button } from '../Button';
-import { TextBox } from '../forms/Field';
-import { Icon } from '../Icon';
+import { SearchBox } from '../forms/SearchBox';
 import { Row } from '../Layout';
 import { QueryGap } from '../lists/QueryGap';
 import { CourtMap } from '../map/CourtMap';
@@ -21,7 +20,6 @@ import { CourtLine } from './CourtLine';
 
 const LINES_AT_FIRST = 3;
 const LINES_MORE = 7;
-const TYPING_PAUSE_MS = 200;
 const CLOSEST_VIEW_M = 2000;
 const WIDEST_VIEW_M = 10_000;
 
@@ -34,18 +32,14 @@ interface CourtFinderProps {
 export function CourtFinder({ current, onPick, onAdd }: CourtFinderProps): ReactElement {
   const words = useWords(courtStrings);
   const origin = useOrigin().point;
-  const [typed, setTyped] = useState('');
   const [q, setQ] = useState('');
   const [lines, setLines] = useState(LINES_AT_FIRST);
   const [movedTo, setMovedTo] = useState<Point>();
   useEffect(() => void locate(false), []);
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      setQ(typed.trim());
-      setMovedTo(undefined);
-    }, TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const search = (query: string): void => {
+    setQ(query);
+    setMovedTo(undefined);
+  };
 
   const listed = useCourts(origin, q);
   const mapped = useCourts(movedTo ?? origin, q).data;
@@ -63,19 +57,7 @@ export function CourtFinder({ current, onPick, onAdd }: CourtFinderProps): React
 
   return (
     <>
-      <TextBox
-        label={words.search}
-        placeholder={words.searchExample}
-        value={typed}
-        onChangeText={setTyped}
-        returnKeyType="search"
-        autoCorrect={false}
-        trailing={
-          <View style={styles.glass}>
-            <Icon name="search" color="muted" />
-          </View>
-        }
-      />
+      <SearchBox label={words.search} onSearch={search} />
       {/* Above the map, where the keyboard does not cover them. */}
       <View>
         {!courts && <QueryGap query={listed} />}
@@ -110,7 +92,7 @@ export function CourtFinder({ current, onPick, onAdd }: CourtFinderProps): React
           grow
           ink="blue"
           label={words.addMissing}
-          onPress={() => onAdd({ name: typed, near: movedTo ?? origin })}
+          onPress={() => onAdd({ name: q, near: movedTo ?? origin })}
         />
       </Row>
       {current && (
@@ -126,6 +108,5 @@ export function CourtFinder({ current, onPick, onAdd }: CourtFinderProps): React
 }
 
 const styles = StyleSheet.create({
-  glass: { paddingRight: gap.sm },
   map: { height: 160, borderWidth: STROKE },
 });

@@ -19,6 +19,8 @@ import { Button } from '../Button';
 import { Chip, ChipChoice } from '../Chip';
 import { FieldFrame } from '../forms/Field';
 import { Toggle } from '../forms/Toggle';
+import { IconButton } from '../IconButton';
+import { Row } from '../Layout';
 import { Sheet } from '../Sheet';
 
 const NAMED_DAYS = ['any', 'today', 'tomorrow', 'weekend'] as const;
@@ -95,42 +97,44 @@ export function FilterBar({ filters, now }: { filters: Filters; now: number }): 
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.bar}
-        contentContainerStyle={styles.chips}
-      >
-        <Chip
-          role="button"
-          selected
-          label={`${radiusKm} km`}
-          disabled={disabled}
-          onPress={() => setOpen('radius')}
-        />
-        <Chip
-          role="button"
-          selected={day !== 'any'}
-          label={dayName(day)}
-          disabled={disabled}
-          onPress={() => setOpen('date')}
-        />
-        <Chip
-          selected={level === 'mine'}
-          label={words.myLevel}
-          disabled={disabled}
-          onPress={() =>
-            requireCard('/') && setFilters({ level: level === 'mine' ? null : 'mine' })
-          }
-        />
-        <Chip
-          role="button"
-          selected={inSheet > 0}
-          label={inSheet ? `${words.filter} ${inSheet}` : words.filter}
+      <Row spacing="xs" style={styles.bar}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          <Chip
+            role="button"
+            selected
+            label={`${radiusKm} km`}
+            disabled={disabled}
+            onPress={() => setOpen('radius')}
+          />
+          <Chip
+            role="button"
+            selected={day !== 'any'}
+            label={dayName(day)}
+            disabled={disabled}
+            onPress={() => setOpen('date')}
+          />
+          <Chip
+            selected={level === 'mine'}
+            label={words.myLevel}
+            disabled={disabled}
+            onPress={() =>
+              requireCard('/') && setFilters({ level: level === 'mine' ? null : 'mine' })
+            }
+          />
+        </ScrollView>
+        <IconButton
+          icon="filter"
+          ink={inSheet > 0 ? 'gold' : 'text'}
+          count={inSheet}
+          label={words.filter}
           disabled={disabled}
           onPress={() => setOpen('filter')}
         />
-      </ScrollView>
+      </Row>
       {open && (
         <Sheet title={words[open]} onClose={() => setOpen(undefined)}>
           {sheetBody}
@@ -141,6 +145,6 @@ export function FilterBar({ filters, now }: { filters: Filters; now: number }): 
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: gap.xs + 2, paddingHorizontal: gap.lg, paddingBottom: gap.sm },
+  bar: { paddingRight: gap.xs, paddingBottom: gap.sm },
+  chips: { gap: gap.sm, paddingLeft: gap.lg },
 });

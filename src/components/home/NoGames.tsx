@@ -1,13 +1,16 @@
 /** An empty search says what would find something, and offers it in one tap. */
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { DEFAULT_DISTRICT, districtName, isInKorea } from '@core/courts/districts';
+import type { Point } from '@core/courts/types';
 import { dayFilterAt } from '@core/games/days';
 import type { Suggestions } from '@core/games/types';
 import { setFilters } from '@/api/nearby';
 import type { Filters } from '@/api/nearby';
-import { searchFromCourt } from '@/api/origin';
+import { searchFromCourt, searchFromDistrict } from '@/api/origin';
 import { useFormats } from '@/i18n/formats';
 import { homeStrings } from '@/i18n/home';
+import { useLanguage } from '@/i18n/language';
 import { placeStrings } from '@/i18n/places';
 import { useWords } from '@/i18n/strings';
 import { openAsPlayer } from '@/navigation/gate';
@@ -17,15 +20,23 @@ import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
 interface NoGamesProps {
+  centre: Point;
   filters: Filters;
   suggestions: Suggestions | null | undefined;
   now: number;
   onPickArea(): void;
 }
 
-export function NoGames({ filters, suggestions, now, onPickArea }: NoGamesProps): ReactElement {
+export function NoGames({
+  centre,
+  filters,
+  suggestions,
+  now,
+  onPickArea,
+}: NoGamesProps): ReactElement {
   const words = useWords(homeStrings);
   const { pickArea } = useWords(placeStrings);
+  const language = useLanguage();
   const formats = useFormats();
   const { wider, later, anyLevel, full, nearest } = suggestions ?? {};
 
@@ -45,6 +56,12 @@ export function NoGames({ filters, suggestions, now, onPickArea }: NoGamesProps)
   if (anyLevel) offer(words.otherLevels(anyLevel), { level: null });
   if (full) offer(words.fullOnes(full), { includeFull: true });
   if (nearest && offers.length === 0) {
+    // From abroad the nearest court is just the edge of the country, so the usual first area leads.
+    if (!isInKorea(centre))
+      offers.push({
+        label: words.browse(districtName(DEFAULT_DISTRICT, language)),
+        onPress: () => searchFromDistrict(DEFAULT_DISTRICT),
+      });
     offers.push({
       label: words.nearest(nearest.court.name),
       onPress() {

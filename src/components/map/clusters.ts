@@ -3,6 +3,7 @@ import { METRES_PER_DEGREE, distanceM, radians } from '@core/courts/distance';
 import type { Point } from '@core/courts/types';
 import type { Language } from '@core/language';
 import { placeStrings } from '@/i18n/places';
+import { inks as allInks } from '@/theme';
 import type { Ink } from '@/theme';
 import type { MapPin } from './mapTypes';
 
@@ -10,6 +11,9 @@ export const PIN_SIZE = 28;
 export const PIN_SPACING = 36;
 /** Closer than this, pins still touch at the closest zoom. */
 const INSEPARABLE_M = 40;
+
+/** The theme lists the levels' colours from Beginner up. */
+const STRIPE_ORDER = Object.keys(allInks) as Ink[];
 
 export interface Cluster extends Point {
   pins: [MapPin, ...MapPin[]];
@@ -30,7 +34,7 @@ function clusterOf(pins: Cluster['pins']): Cluster {
     lng: first.lng,
     pins,
     text: plain ? '' : total > 99 ? '99+' : String(total),
-    inks: [...new Set(pins.flatMap(({ inks }) => inks))].sort(),
+    inks: STRIPE_ORDER.filter((ink) => pins.some(({ inks }) => inks.includes(ink))),
     selected: pins.some(({ selected }) => selected),
     separable: pins.some((pin) => distanceM(first, pin) > INSEPARABLE_M),
   };

@@ -9,7 +9,7 @@ import type { Cluster } from './clusters';
 
 const PIXEL_TYPE = `12px/16px "${faces.pixel}", monospace`;
 const NAME_HEIGHT = 16;
-const NAME_LETTER_WIDTH: Record<Language, number> = { en: 7.5, ko: 12 };
+const NAME_LETTER_WIDTH: Record<Language, number> = { en: 8.2, ko: 13 };
 /** A name steps aside by one of these when a pin or another name has its place. */
 const NAME_SHIFTS = [0, 26, -26];
 
@@ -114,7 +114,7 @@ export function districtNamesLayer(map: L.Map, language: Language, obstacles: Po
       boxAround(L.point(shownX, y + shift), width, NAME_HEIGHT),
     ).find((place) => frame.contains(place) && !taken.some((other) => other.overlaps(place)));
     if (!box) return [];
-    taken.push(box);
+    taken.push(boxAround(box.getCenter(), width + 2 * NAME_HEIGHT, 2 * NAME_HEIGHT));
     const style = {
       color: colors.muted,
       font: PIXEL_TYPE,

@@ -1,5 +1,6 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { GameRow } from '@core/games/types';
@@ -46,6 +47,11 @@ export default function HomeScreen(): ReactElement {
   const { query, overview, saved } = useNearby(search);
   const [pickingArea, setPickingArea] = useState(false);
   useFocusEffect(useCallback(() => void refreshNearby(), []));
+  const list = useRef<FlashListRef<GameRow>>(null);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [origin.name, filters.radiusKm, filters.day, filters.level, filters.includeFull],
+  );
 
   const aboveList = (
     <Column style={styles.aboveList}>
@@ -57,13 +63,21 @@ export default function HomeScreen(): ReactElement {
         <BestMatches games={overview.matches} />
       )}
       {overview && overview.total > 0 && (
-        <Row spread wrap spacing="none">
-          <Text variant="heading" role="heading">
-            {saved ? words.savedList : words.count(overview.total, overview.moreCourts)}
-          </Text>
-          <Text variant="caption" color="muted">
-            {words.nearestFirst}
-          </Text>
+        <Row spacing="none" style={styles.heading}>
+          <Row spread wrap grow spacing="none">
+            <Text variant="heading" role="heading">
+              {saved ? words.savedList : words.count(overview.total, overview.moreCourts)}
+            </Text>
+            <Text variant="caption" color="muted">
+              {words.nearestFirst}
+            </Text>
+          </Row>
+          <IconButton
+            icon="bellRing"
+            ink="blue"
+            label={words.alerts}
+            onPress={() => openAsPlayer('/alert-settings')}
+          />
         </Row>
       )}
     </Column>
@@ -108,6 +122,7 @@ export default function HomeScreen(): ReactElement {
         courts={overview?.pins}
       />
       <PagedList
+        ref={list}
         query={query}
         renderItem={renderGame}
         // The header grows as it loads, and that must push the rows down, not itself out of view.
@@ -115,6 +130,7 @@ export default function HomeScreen(): ReactElement {
         ListHeaderComponent={aboveList}
         empty={
           <NoGames
+            centre={origin.point}
             filters={filters}
             suggestions={overview?.suggestions}
             now={now}
@@ -143,5 +159,6 @@ const styles = StyleSheet.create({
     gap: gap.xs,
   },
   areaName: { flexShrink: 1 },
+  heading: { marginVertical: -gap.sm, marginRight: -gap.md },
   aboveList: { paddingVertical: gap.sm },
 });
