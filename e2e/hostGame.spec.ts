@@ -116,7 +116,9 @@ test('bad input and a clash are shown at their fields, and nothing typed is lost
   await page.getByLabel('Date').fill(dayInSeoul(2));
   await page.getByLabel('Time').fill('19:00');
   await button(page, 'Publish game').click();
-  await expect(page.getByRole('alert').filter({ hasText: /overlap/ })).toBeVisible();
+  await expect(
+    page.getByRole('alert').filter({ hasText: 'another game at that time' }),
+  ).toBeVisible();
 
   await page.getByLabel('Time').fill('20:00');
   await button(page, 'Publish game').click();
