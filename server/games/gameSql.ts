@@ -38,7 +38,7 @@ export function entryStateSql(now: Date): RawBuilder<NonNullable<MyState>> {
   return sql`case when entries.state in ('pending', 'waitlisted') and entries.start_at <= ${now} then 'left' else entries.state end`;
 }
 
-export function myStateSql(viewerId: string | null, now: Date): RawBuilder<MyState> {
+function myStateSql(viewerId: string | null, now: Date): RawBuilder<MyState> {
   return sql`(select ${entryStateSql(now)} from entries where entries.game_id = games.id and entries.user_id = ${viewerId}::uuid)`;
 }
 
@@ -90,19 +90,24 @@ export function placeInLineSql(viewerId: string | null, now: Date): RawBuilder<n
       and mine.state = 'waitlisted' and mine.start_at > ${now})`;
 }
 
+export function courtJsonById(column: string): RawBuilder<unknown> {
+  return sql`(select ${courtJson('courts')} from courts where courts.id = ${sql.ref(column)})`;
+}
+
+/** The columns of a GameRow that are the same for every viewer at every time. */
+export const FIXED_ROW_COLUMNS = sql`
+  games.id, games.title, games.level, ${isoTime('games.start_at')} as "startAt",
+  games.duration_min as "durationMin", games.capacity, games.format,
+  games.auto_approve as "autoApprove", games.joined_count as "joinedCount",
+  games.capacity - games.joined_count as "seatsLeft", games.fee_krw as "feeKrw", games.series_id as "seriesId"`;
+
 /** A GameRow. `more` adds columns, named as the API names them. */
 export function gameRowJson<Row>(
   viewerId: string | null,
   now: Date,
   more?: RawBuilder<unknown>,
 ): RawBuilder<Row> {
-  return sql`(select row_to_json(game_row) from (select
-    games.id, games.title, games.level, ${isoTime('games.start_at')} as "startAt",
-    games.duration_min as "durationMin", games.capacity, games.format, ${statusSql(now)} as status,
-    games.auto_approve as "autoApprove", games.joined_count as "joinedCount",
-    games.capacity - games.joined_count as "seatsLeft", games.fee_krw as "feeKrw", games.series_id as "seriesId",
-    (select ${courtJson('courts')} from courts where courts.id = games.court_id) as court,
-    ${rosterPlayerJson(viewerId, 'games.host_id')} as host,
-    ${myStateSql(viewerId, now)} as "myState"
-    ${more ? sql`, ${more}` : sql``}) as game_row)`;
+  return sql`(select row_to_json(game_row) from (select ${FIXED_ROW_COLUMNS}, ${statusSql(now)} as status,
+    ${courtJsonById('games.court_id')} as court, ${rosterPlayerJson(viewerId, 'games.host_id')} as host,
+    ${myStateSql(viewerId, now)} as "myState" ${more ? sql`, ${more}` : sql``}) as game_row)`;
 }

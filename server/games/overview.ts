@@ -4,10 +4,8 @@ import { LEVELS } from '@core/card/types';
 import { bestMatches, matchOf } from '@core/games/match';
 import { isTooFar } from '@core/games/rules';
 import type { CourtPin, GameRow, MatchedGame, Overview, RosterSummary } from '@core/games/types';
-import { courtJson } from '../courts/nearCourts';
-import { blockedEitherWay } from '../platform/database/fragments';
 import type { Db } from '../platform/database/types';
-import { clashJson, gameRowJson, rosterSummaryJson } from './gameSql';
+import { clashJson, courtJsonById, gameRowJson, rosterSummaryJson } from './gameSql';
 import { findNextGame } from './myGames';
 import { listedAtCourt, searchedCourts } from './search';
 import type { Search } from './search';
@@ -15,11 +13,11 @@ import { suggestFor } from './suggestions';
 
 const MAX_PINS = 200;
 /** Matches are chosen among the nearest games that the viewer could join, a few from each court. */
-const CANDIDATES = { inAll: 36, perCourt: 4 };
+const CANDIDATES = { inAll: 24, perCourt: 3 };
 
 async function readPins(db: Db, search: Search): Promise<CourtPin[]> {
   const { rows } = await sql<CourtPin>`
-    select (select ${courtJson('courts')} from courts where courts.id = near.id) as court,
+    select ${courtJsonById('near.id')} as court,
       near.distance_m, here.count, here.levels, here.game_id
     from ${searchedCourts(search)} as near
     cross join lateral (
@@ -53,7 +51,8 @@ async function readMatches(db: Db, search: Search, viewerId: string): Promise<Ma
           select * from ${listedAtCourt(search, { ...query, includeFull: false })} and games.level = any(${levels}::text[])
           order by games.level <> ${card.level}, start_at offset 0) as games
         where not exists (select from entries where game_id = games.id and user_id = ${viewer} and state <> 'left')
-          and not ${blockedEitherWay(viewer, sql`games.host_id`)} and ${clashJson(viewer, now)} is null
+          and games.host_id not in (select blocker_id from blocks where blocked_id = ${viewer})
+          and ${clashJson(viewer, now)} is null
         limit ${sql.lit(CANDIDATES.perCourt)}) as games
       order by near.distance_m limit ${sql.lit(CANDIDATES.inAll)}) as games`.execute(db);
   return bestMatches(

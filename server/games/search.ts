@@ -8,7 +8,7 @@ import { JOIN_CUT_OFF } from '@core/games/timing';
 import { courtsWithin } from '../courts/nearCourts';
 import { readCursor } from '../platform/cursors';
 import { isoTime, visibleTo } from '../platform/database/fragments';
-import { gameRowJson, STORED_AS_LIVE } from './gameSql';
+import { courtJsonById, FIXED_ROW_COLUMNS, STORED_AS_LIVE } from './gameSql';
 
 export type Filters = Pick<SearchQuery, 'level' | 'myLevel' | 'from' | 'to' | 'includeFull'>;
 
@@ -17,6 +17,9 @@ export interface Search {
   now: Date;
   query: SearchQuery;
 }
+
+/** Where courts are many, this circle fills the page, and the rest of the radius is never read. */
+const INNER_RING_M = 1000;
 
 const positionSchema = yup.object({
   distanceM: wholeNumber(0, 10_000).required(),
@@ -45,34 +48,67 @@ export function listedAtCourt({ viewerId, now }: Search, filters: Filters): RawB
   return sql`games where ${sql.join(conditions, sql` and `)}`;
 }
 
-/** A subquery of the searched courts, nearest first. */
-export function searchedCourts({ query }: Search, radiusKm = query.radiusKm): RawBuilder<unknown> {
+function nearestFirst({ query }: Search, courts: RawBuilder<unknown>): RawBuilder<unknown> {
   const oneCourt = query.courtId ? sql`where id = ${query.courtId}` : sql``;
-  return sql`(select id, distance_m from ${courtsWithin(query, radiusKm * 1000)} as within ${oneCourt} order by distance_m offset 0)`;
+  return sql`(select id, distance_m from ${courts} as within ${oneCourt} order by distance_m offset 0)`;
 }
 
-/** A SELECT of the page as JSON. */
+/** A subquery of the searched courts, nearest first. */
+export function searchedCourts(
+  search: Search,
+  radiusKm = search.query.radiusKm,
+): RawBuilder<unknown> {
+  return nearestFirst(search, courtsWithin(search.query, radiusKm * 1000));
+}
+
+/** The searched courts in the inner ring or, if `ring.is_outer`, those beyond it. */
+function courtsInRing(search: Search): RawBuilder<unknown> {
+  const { query } = search;
+  return nearestFirst(
+    search,
+    sql`(select id, distance_m from ${courtsWithin(query, INNER_RING_M)} as courts where not ring.is_outer
+      union all
+      select id, distance_m from ${courtsWithin(query, query.radiusKm * 1000)} as courts
+      where ring.is_outer and distance_m > ${sql.lit(INNER_RING_M)})`,
+  );
+}
+
+/**
+ * A listed game's GameRow. It has not started and its host is visible, so unlike `gameRowJson`
+ * this need not ask; and its court's JSON is built once for all the games there.
+ */
+function listedRowJson(viewerId: string | null): RawBuilder<unknown> {
+  return sql`(select row_to_json(game_row) from (select ${FIXED_ROW_COLUMNS}, games.status, games.court,
+    (select mini from cards where user_id = games.host_id) as host,
+    (select state from entries where game_id = games.id and user_id = ${viewerId}::uuid) as "myState",
+    games.distance_m as "distanceM") as game_row)`;
+}
+
+/** The cursor that `readCursor` reads, for the row named `games`. */
+const CURSOR = sql`translate(encode(convert_to(json_build_object(
+  'distanceM', games.distance_m, 'startAt', ${isoTime('games.start_at')}, 'id', games.id)::text, 'utf8'), 'base64'), E'+/=\\n', '-_')`;
+
+/** A SELECT of the page as JSON. A lateral join runs ring by ring, and stops once the page is full. */
 export function searchPageJson(search: Search): RawBuilder<unknown> {
-  const { viewerId, now, query } = search;
+  const { viewerId, query } = search;
   const after = readCursor(query.cursor, positionSchema);
   const pastCursor = after
     ? sql`and near.distance_m >= ${after.distanceM}::int
         and (near.distance_m, games.start_at, games.id) > (${after.distanceM}::int, ${new Date(after.startAt)}::timestamptz, ${after.id}::uuid)`
     : sql``;
   const limit = sql`${query.limit}::int`;
-  const position = sql`json_build_object('distanceM', distance_m, 'startAt', ${isoTime('games.start_at')}, 'id', games.id)`;
 
   return sql`
-    select '{"items":[' || coalesce(string_agg(
-        ${gameRowJson(viewerId, now, sql`distance_m as "distanceM"`)}::text, ',' order by place) filter (where place <= ${limit}), '')
-      || '],"nextCursor":' || case when count(*) <= ${limit} then 'null' else
-        '"' || translate(encode(convert_to(min(${position}::text) filter (where place = ${limit}), 'utf8'), 'base64'), E'+/=\\n', '-_') || '"'
-      end || '}'
+    select '{"items":[' || coalesce(string_agg(${listedRowJson(viewerId)}::text, ',') filter (where place <= ${limit}), '')
+      || '],"nextCursor":' || case when count(*) <= ${limit} then 'null'
+        else '"' || min(${CURSOR}) filter (where place = ${limit}) || '"' end || '}'
     from (
-      select *, row_number() over () as place from (
-        select games.*, near.distance_m from ${searchedCourts(search)} as near
+      select *, row_number() over () as place from (select in_ring.* from (values (false), (true)) as ring (is_outer)
+      cross join lateral (
+        select games.*, near.distance_m from ${courtsInRing(search)} as near
         cross join lateral (
-          select * from ${listedAtCourt(search, query)} ${pastCursor}
+          select *, ${courtJsonById('near.id')} as court from ${listedAtCourt(search, query)} ${pastCursor}
           order by start_at, id limit ${limit} + 1) as games
-        order by near.distance_m, games.start_at, games.id limit ${limit} + 1) as page) as games`;
+        order by near.distance_m, games.start_at, games.id limit ${limit} + 1) as in_ring
+      limit ${limit} + 1) as page) as games`;
 }
