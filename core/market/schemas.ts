@@ -2,6 +2,7 @@ import * as yup from 'yup';
 import { choice, text, wholeNumber } from '../fields';
 import { photoList } from '../media/schemas';
 import { pagingFields } from '../paging';
+import { MAX_SEARCH_LENGTH } from '../search';
 import { MAX_PRICE_KRW } from './price';
 import { CATEGORIES, CONDITIONS, SALE_STATES } from './types';
 
@@ -26,6 +27,6 @@ export type ListingEdit = yup.InferType<typeof listingEditSchema>;
 export const listingSearchSchema = yup.object({
   ...pagingFields,
   category: choice(CATEGORIES),
-  q: text(1, 100),
+  q: text(1, MAX_SEARCH_LENGTH),
 });
 export type ListingSearch = yup.InferType<typeof listingSearchSchema>;

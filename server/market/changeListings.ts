@@ -7,6 +7,7 @@ import { Refusal } from '@core/refusal';
 import { attachUploads } from '../media/attach';
 import type { Tx } from '../platform/database/types';
 import { found } from '../platform/http/api';
+import { searchTextOf } from '../platform/textSearch';
 import { findListing } from './findListings';
 
 const HIDDEN = {
@@ -19,6 +20,14 @@ const NOT_THE_SELLER = {
 };
 const PHRASES = { wrong_state: HIDDEN, forbidden: NOT_THE_SELLER, sold: undefined };
 
+/** The columns that follow from what was entered. An empty size is no size. */
+function derivedFrom({ title, description, areaText, size }: ListingInput): {
+  size: string | null;
+  searchText: string;
+} {
+  return { size: size || null, searchText: searchTextOf(title, description, areaText, size ?? '') };
+}
+
 export async function createListing(
   tx: Tx,
   now: Date,
@@ -29,7 +38,7 @@ export async function createListing(
   await attachUploads(tx, sellerId, { type: 'listing', id }, input.photos);
   await tx
     .insertInto('listings')
-    .values({ ...input, id, sellerId, size: input.size || null, createdAt: now })
+    .values({ ...input, ...derivedFrom(input), id, sellerId, createdAt: now })
     .execute();
   return found(await findListing(tx, sellerId, id));
 }
@@ -53,10 +62,9 @@ export async function editListing(
   const listing = await lockListing(tx, userId, id);
   refuseWith(changeRefusal(listing, userId));
   if (edit.photos) await attachUploads(tx, userId, { type: 'listing', id }, edit.photos);
-  const { size, state } = { ...listing, ...edit };
   await tx
     .updateTable('listings')
-    .set({ ...edit, size: size || null, state })
+    .set({ ...edit, ...derivedFrom({ ...listing, ...edit }) })
     .where('id', '=', id)
     .execute();
   return found(await findListing(tx, userId, id));

@@ -17,6 +17,7 @@ declare module '../platform/database/types' {
       state: Generated<ListingState>;
       stateBeforeHiding: SaleState | null;
       createdAt: Date;
+      searchText: string;
     };
   }
 }

@@ -23,6 +23,8 @@ const TOO_MANY_BYTES = {
 
 /** Whatever goes wrong in here is the sender's doing: a broken form, or a dropped connection. */
 async function* chunksOf(request: FastifyRequest): AsyncGenerator<Buffer> {
+  // The parser would wait for ever for a sender who has already left.
+  if (request.raw.destroyed) throw Refusal.ofFields({ file: NO_FILE });
   let truncated: boolean | undefined;
   try {
     const part = await request.file({

@@ -34,22 +34,17 @@ function unreadable(): never {
 }
 
 export async function render(image: Sharp): Promise<Renditions> {
-  const { data, info } = await image
+  const { data: photo, info } = await image
     .autoOrient()
     .resize(PHOTO_SIDE, PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .raw()
+    .jpeg({ quality: 82 })
     .toBuffer({ resolveWithObject: true });
-  const { width, height, channels } = info;
-  const pixels = (): Sharp => sharp(data, { raw: { width, height, channels } });
-  const [photo, thumbnail] = await Promise.all([
-    pixels().jpeg({ quality: 82 }).toBuffer(),
-    pixels()
-      .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'outside', withoutEnlargement: true })
-      .jpeg({ quality: 76 })
-      .toBuffer(),
-  ]);
-  return { photo, thumbnail, width, height };
+  const thumbnail = await sharp(photo)
+    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'outside', withoutEnlargement: true })
+    .jpeg({ quality: 76 })
+    .toBuffer();
+  return { photo, thumbnail, width: info.width, height: info.height };
 }
 
 export async function renderUpload(bytes: Buffer): Promise<Renditions> {

@@ -33,7 +33,10 @@ const settingsSchema = yup.object({
   DATABASE_URL: address('postgres:', 'postgresql:', IN_MEMORY),
   AUTH_SECRET: yup.string().min(16, 'must have at least 16 characters'),
   PUBLIC_URL: address('http:', 'https:'),
-  S3_URL: address('http:', 'https:'),
+  S3_URL: address('http:', 'https:').matches(
+    /^(?!.*%(?![0-9a-f]{2}))https?:\/\/[^:@/]+:[^@/]+@[^/]+\/[^/?]/i,
+    'must look like https://ACCESS_KEY:SECRET@host/bucket, with the secret percent-encoded',
+  ),
   SMS_WEBHOOK_URL: address('http:', 'https:'),
   SMTP_URL: address('smtp:', 'smtps:'),
   MAIL_FROM: yup.string().email('must be an email address'),

@@ -27,6 +27,7 @@ export const profileStrings = {
   showFront: { en: 'Flip back', ko: '앞면 보기' },
   edit: { en: 'Edit card', ko: '카드 수정' },
   myGames: { en: 'My games', ko: '내 게임' },
+  myListings: { en: 'My listings', ko: '내 판매 글' },
   settings: { en: 'Settings', ko: '설정' },
   message: { en: 'Message', ko: '메시지 보내기' },
   compare: { en: 'Compare', ko: '비교하기' },

@@ -1,6 +1,8 @@
+import { once } from 'node:events';
 import fs from 'node:fs';
+import http from 'node:http';
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { MAX_UPLOAD_BYTES, thumbnailOf } from '@core/media/photos';
 import { multipartOf, newPhoto, plainImage, sendUpload } from '@testing/photos';
 import { siteForTests } from '@testing/vitestSite';
@@ -77,6 +79,29 @@ describe('an upload', () => {
     await newPhoto(server, await server.newAccount());
     expect(fs.readdirSync(server.site.config.DATA_DIR).join()).not.toContain('upload');
   });
+});
+
+test('a sender who hangs up, at any point, leaves no file open', async () => {
+  const [origin, user] = [await server.listen(), await server.newAccount()];
+  const { body, headers } = await multipartOf(Buffer.alloc(300_000));
+  const opening = vi.spyOn(fs.promises, 'open');
+  const cuts = [0, 60, 300, 200_000, body.length].flatMap((length) => [
+    { length, waitMs: 0 },
+    { length, waitMs: 100 },
+  ]);
+  for (const { length, waitMs } of cuts) {
+    const request = http.request(`${origin}/uploads`, {
+      method: 'POST',
+      headers: { ...headers, 'content-length': body.length + 1, authorization: `Bearer ${user.accessToken}` },
+    });
+    request.write(body.subarray(0, length), () => setTimeout(() => request.destroy(), waitMs));
+    await once(request, 'close').catch(() => 'hung up');
+  }
+  await vi.waitFor(async () => {
+    const files = await Promise.all(opening.mock.results.map(({ value }) => value));
+    expect(files.map(({ fd }) => fd)).toEqual(cuts.map(() => -1));
+  }, 10_000);
+  opening.mockRestore();
 });
 
 describe('a refused upload', () => {

@@ -13,9 +13,12 @@ create table listings (
   state text not null default 'active' check (state in ('active', 'reserved', 'sold', 'hidden')),
   -- What undoing a moderator's decision goes back to.
   state_before_hiding text check ((state = 'hidden') = (state_before_hiding is not null)),
-  created_at timestamptz not null
+  created_at timestamptz(3) not null,
+  search_text text not null
 );
 create index on listings (created_at, id);
 create index on listings (category, created_at, id);
 create index on listings (seller_id, created_at, id);
+create index listings_search on listings using gin (text_grams(search_text)) with (fastupdate = off);
+alter index listings_search alter column 1 set statistics 0;
 `;
