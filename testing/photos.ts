@@ -1,9 +1,8 @@
 /** Photos for tests, drawn on the spot and sent as a client sends them. */
 import sharp from 'sharp';
 import type { Sharp } from 'sharp';
-import type { Answer, TestSite } from './testSite';
-
-type Caller = Parameters<TestSite['call']>[0];
+import type { Answer, Caller } from './apiDriver';
+import type { TestSite } from './testSite';
 
 export function plainImage(width = 64, height = 48, background = 'orange'): Sharp {
   return sharp({ create: { width, height, channels: 3, background } });

@@ -90,6 +90,11 @@ export function OwnProfile({ id, tab }: { id: string; tab?: boolean }): ReactEle
       )}
       <Column spacing="none">
         <MenuRow icon="calendar" label={words.myGames} onPress={() => router.push('/my-games')} />
+        <MenuRow
+          icon="store"
+          label={words.myListings}
+          onPress={() => router.push('/my-listings')}
+        />
       </Column>
       {sharing && player && (
         <MenuSheet
