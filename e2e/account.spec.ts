@@ -3,8 +3,8 @@ import { makeResetLink } from '@server/accounts/operations';
 import { openMailGateway, openSmsGateway } from '@testing/gateways';
 import { newListing } from '@testing/listings';
 import { expect, test } from './fixtures';
+import { button } from './gameHelpers';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const storedText = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test.afterEach(({ server }) => {

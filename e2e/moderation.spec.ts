@@ -1,8 +1,7 @@
 import { newListing } from '@testing/listings';
 import { newModerator, report, strike } from '@testing/staff';
 import { expect, test } from './fixtures';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './gameHelpers';
 
 test('a report reaches the moderator, who hides the listing and then undoes it', async ({
   server,

@@ -1,8 +1,7 @@
 /** A player who has used every feature, for the tests that look across all areas. */
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@core/time';
-import type { Message } from '@core/chat/types';
-import { sendMessage } from '@server/chat/send';
+import { newChat, say } from './chat';
 import { LISTING_FIELDS } from './listings';
 import { newPhoto } from './photos';
 import { newModerator, report } from './staff';
@@ -20,23 +19,6 @@ export const ALERT_FIELDS = {
   toHour: 24,
   timeZone: 'Asia/Seoul',
 };
-
-/** In the direct conversation of the two. */
-export async function newMessage(
-  server: TestSite,
-  from: TestPlayer,
-  to: TestPlayer,
-  body: string,
-): Promise<Message> {
-  const { id } = await server.must(from, 'POST /conversations', {
-    userId: to.id,
-    subjectType: 'direct',
-  });
-  await server.site.transact((tx) =>
-    sendMessage(tx, server.site.now(), from.id, { conversationId: id, body }),
-  );
-  return (await server.must(from, `GET /conversations/${id}/messages`)).items[0];
-}
 
 /** `owner` is the busy player, and a moderator. `friend` has had to do with all that they made. */
 export async function busyPlayer(server: TestSite) {
@@ -131,9 +113,12 @@ export async function busyPlayer(server: TestSite) {
     parentId: comment.id,
   });
   await create(friend, `/posts/${post.id}/comments`, { body: 'Useful' });
-  for (const mark of ['like', 'save']) {
-    await server.must(owner, `PUT /posts/${friendsPost.id}/${mark}`);
-    await server.must(friend, `PUT /posts/${post.id}/${mark}`);
+  for (const [reader, { id }] of [
+    [owner, friendsPost],
+    [friend, post],
+  ]) {
+    await server.must(reader, `PUT /posts/${id}/like`);
+    await server.must(reader, `PUT /me/saved-posts/${id}`);
   }
 
   const listing = await create(owner, '/listings', {
@@ -148,7 +133,7 @@ export async function busyPlayer(server: TestSite) {
     subjectType: 'listing',
     subjectId: listing.id,
   });
-  const message = await newMessage(server, owner, friend, words('message'));
+  const message = await say(server, owner, await newChat(server, owner, friend), words('message'));
 
   await report(server, friend, 'message', message.id);
   await report(server, friend, 'user', owner.id);

@@ -3,6 +3,7 @@ import type { DeletionInput } from '@core/accounts/schemas';
 import { Refusal } from '@core/refusal';
 import { checkInput } from '@core/validation';
 import { endAllSessions } from '../accounts/sessions';
+import { eraseGames } from '../games/erase';
 import { withdrawFromFutureGames } from '../games/takedown';
 import { lockName } from '../platform/database/transactions';
 import type { Tx } from '../platform/database/types';
@@ -40,4 +41,6 @@ export async function closeAccount(
     .execute();
   await endAllSessions(tx, userId);
   await withdrawFromFutureGames(tx, now, userId);
+  // A game stays open to those who were in it, so its title and note cannot wait for the job.
+  await eraseGames(tx, userId);
 }

@@ -8,11 +8,14 @@ import { eraseMarket } from '../market/erase';
 import { eraseMedia } from '../media/erase';
 import { eraseModeration } from '../moderation/erase';
 import { eraseNotifications } from '../notifications/erase';
+import type { Tx } from '../platform/database/types';
 import type { Sweep } from '../platform/sweeps';
 import { erasePlayers } from '../players/erase';
+import { erasePosts } from '../posts/erase';
 import { eraseRatings } from '../ratings/erase';
 
-const ERASERS = [
+const ERASERS: ((tx: Tx, userId: string, now: Date) => Promise<void>)[] = [
+  erasePosts,
   eraseGames,
   eraseAlerts,
   eraseChat,
@@ -41,7 +44,7 @@ export const eraseDeleted: Sweep = {
       .limit(1)
       .executeTakeFirst();
     if (!due) return false;
-    for (const erase of ERASERS) await erase(tx, due.id);
+    for (const erase of ERASERS) await erase(tx, due.id, now);
     const secondPass = new Date(Number(due.deletedAt) + SECOND_PASS_AFTER);
     await tx
       .updateTable('users')

@@ -79,7 +79,7 @@ async function hide(hearing: Hearing): Promise<void> {
     .where('targetId', '=', report.targetId)
     .where('state', '=', 'open')
     .execute();
-  await TARGETS[report.targetType]?.setHidden(tx, report.targetId, true, now);
+  await TARGETS[report.targetType].setHidden(tx, report.targetId, true, now);
   await settleSuspension(hearing);
 }
 
@@ -96,7 +96,7 @@ async function undo(hearing: Hearing): Promise<void> {
     .where((row) => row.or([row('id', '=', report.id), row('duplicateOf', '=', report.id)]))
     .execute();
   if (report.state !== 'actioned') return;
-  await TARGETS[report.targetType]?.setHidden(tx, report.targetId, false, now);
+  await TARGETS[report.targetType].setHidden(tx, report.targetId, false, now);
   await settleSuspension(hearing);
 }
 

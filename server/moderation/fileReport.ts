@@ -24,7 +24,7 @@ export async function fileReport(
     body = null,
     images = [],
     path = null,
-  } = found(await TARGETS[targetType]?.find(tx, targetId, reporterId));
+  } = found(await TARGETS[targetType].find(tx, targetId, reporterId));
   if (ownerId === reporterId) throw new Refusal('forbidden', OWN_THING);
   await lockCaseOf(tx, ownerId);
   if (await isActioned(tx, targetId)) throw new Refusal('not_found');

@@ -5,6 +5,7 @@ import { hideGame, unhideGame } from '../games/takedown';
 import { setListingHidden } from '../market/changeListings';
 import type { Tx } from '../platform/database/types';
 import { publish } from '../platform/events';
+import { setCommentHidden, setPostHidden } from '../posts/hide';
 
 type Sighting = Partial<ReportedContent> & { ownerId: string };
 
@@ -15,7 +16,7 @@ interface Target {
   setHidden(tx: Tx, id: string, hidden: boolean, now: Date): Promise<void>;
 }
 
-export const TARGETS: Partial<Record<TargetType, Target>> = {
+export const TARGETS: Record<TargetType, Target> = {
   user: {
     async find(tx, id) {
       const card = await tx
@@ -34,6 +35,28 @@ export const TARGETS: Partial<Record<TargetType, Target>> = {
       await tx.updateTable('users').set({ hidden }).where('id', '=', id).execute();
       await publish(tx, { type: 'account', userIds: [id] });
     },
+  },
+  post: {
+    async find(tx, id) {
+      const post = await tx
+        .selectFrom('posts')
+        .select(['authorId as ownerId', 'title', 'body', 'images'])
+        .where('id', '=', id)
+        .executeTakeFirst();
+      return post && { ...post, path: `/post/${id}` };
+    },
+    setHidden: setPostHidden,
+  },
+  comment: {
+    async find(tx, id) {
+      const comment = await tx
+        .selectFrom('comments')
+        .select(['authorId as ownerId', 'body', 'postId'])
+        .where('id', '=', id)
+        .executeTakeFirst();
+      return comment && { ...comment, path: `/post/${comment.postId}?comment=${id}` };
+    },
+    setHidden: setCommentHidden,
   },
   listing: {
     async find(tx, id) {

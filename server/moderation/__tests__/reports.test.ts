@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DAY, SECOND } from '@core/time';
-import { newMessage } from '@testing/busyPlayer';
+import { newChat, say } from '@testing/chat';
 import { newListing } from '@testing/listings';
+import { newPost } from '@testing/posts';
 import { newModerator, report, strike } from '@testing/staff';
 import { TEST_PASSWORD } from '@testing/testSite';
 import { describeOnPostgres, siteForTests } from '@testing/vitestSite';
@@ -130,8 +131,6 @@ describe('a decision', () => {
     expect(await queue('state=decided')).toMatchObject([{ strikes: 1 }]);
   });
 
-  const newPost = (author) =>
-    server.must(author, 'POST /posts', { tab: 'free', title: 'Hello', body: 'Offending words' });
   /** Each makes a target, and says whether the reporter can see it. */
   const TARGETS = {
     user: async () => [
@@ -149,11 +148,11 @@ describe('a decision', () => {
       return [id, async () => (await statusOf(`/games/${id}`)) === 200];
     },
     async post() {
-      const { id } = await newPost(offender);
+      const { id } = await newPost(server, offender);
       return [id, async () => (await statusOf(`/posts/${id}`)) === 200];
     },
     async comment() {
-      const thread = `/posts/${(await newPost(reporter)).id}/comments`;
+      const thread = `/posts/${(await newPost(server, reporter)).id}/comments`;
       const { id, body } = await server.must(offender, `POST ${thread}`, {
         body: 'Offending words',
       });
@@ -163,10 +162,10 @@ describe('a decision', () => {
       ];
     },
     async message() {
-      const { id, conversationId, body } = await newMessage(
+      const { id, conversationId, body } = await say(
         server,
         offender,
-        reporter,
+        await newChat(server, offender, reporter),
         'Offending words',
       );
       await expect(report(server, moderator, 'message', id)).rejects.toThrow('404');
