@@ -135,15 +135,13 @@ describe('deleting an account', () => {
       `/games/${games.hosted.id}`,
       `/posts/${friendsPost.id}`,
       `/posts/${friendsPost.id}/comments`,
-      ...[
-        '/posts',
-        '/listings',
-        '/conversations',
-        '/me/notifications',
-        '/me/games',
-        '/me/games?when=past',
-        '/me/ratings-due',
-      ],
+      '/posts',
+      '/listings',
+      '/conversations',
+      '/me/notifications',
+      '/me/games',
+      '/me/games?when=past',
+      '/me/ratings-due',
     ];
     for (const stage of ['before the job', 'after it']) {
       for (const route of gone)
