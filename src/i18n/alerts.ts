@@ -31,6 +31,6 @@ export const alertStrings = {
   day: { en: (day: number) => DAYS.en[day] ?? '', ko: (day: number) => DAYS.ko[day] ?? '' },
   everyDay: { en: 'Every day', ko: '매일' },
   allDay: { en: 'Any time', ko: '모든 시간' },
-  fromHour: { en: 'Starts from', ko: '이 시간부터' },
-  toHour: { en: 'Starts before', ko: '이 시간 전까지' },
+  fromHour: { en: 'Starts from', ko: '몇 시부터' },
+  toHour: { en: 'Starts before', ko: '몇 시까지' },
 } satisfies Strings;

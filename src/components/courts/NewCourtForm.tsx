@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { readPoint, writePoint } from '@core/courts/coordinates';
-import { courtSchema } from '@core/courts/schemas';
+import { distanceM } from '@core/courts/distance';
+import { SAME_COURT_M, courtSchema } from '@core/courts/schemas';
 import type { Court, Point } from '@core/courts/types';
 import { useAddCourt, useCourts, useCourtsAt } from '@/api/courts';
 import { requestPosition } from '@/api/origin';
@@ -49,14 +50,13 @@ export function NewCourtForm({ name, near, onDone, onCancel }: NewCourtFormProps
   const known = useCourts(centre, '').data;
 
   const pins = useMemo((): MapPin[] => {
-    if (point) return [{ ...point, id: '', label: words.newCourt, inks: ['gold'], selected: true }];
-    return (known ?? []).map(({ id, lat, lng, name: label }) => ({
-      id,
-      lat,
-      lng,
-      label,
-      inks: ['orange'],
-    }));
+    // The warning names the courts on the same spot; their pins would swallow the new one.
+    const others = (known ?? [])
+      .filter((court) => !point || distanceM(point, court) > SAME_COURT_M)
+      .map(({ id, lat, lng, name: label }): MapPin => ({ id, lat, lng, label, inks: ['orange'] }));
+    return point
+      ? [{ ...point, id: '', label: words.newCourt, inks: ['gold'], selected: true }, ...others]
+      : others;
   }, [point, known, words]);
   const enter = (text: string): void => {
     form.set('position', text);

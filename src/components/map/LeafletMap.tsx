@@ -9,7 +9,7 @@ import { placeStrings } from '@/i18n/places';
 import { colors } from '@/theme';
 import { PIN_SPACING, clusterPins, labelOf } from './clusters';
 import type { Cluster } from './clusters';
-import { districtNamesLayer, pinMarker, radiusLayer } from './leafletLayers';
+import { namesLayer, pinMarker, radiusLayer } from './leafletLayers';
 import type { MapEngineProps } from './mapTypes';
 
 const ZOOMS = { minZoom: 6, maxZoom: 18, zoomSnap: 0 };
@@ -101,7 +101,7 @@ export default function LeafletMap(props: MapEngineProps & { dom?: DOMProps }): 
     [showRadius, lat, lng, radiusM],
   );
   const names = useMemo(
-    () => view && districtNamesLayer(view.map, language, [...clusters, { lat, lng }]),
+    () => view && namesLayer(view.map, language, clusters, { lat, lng }),
     [view, language, clusters, lat, lng],
   );
   useLayer(map, tiles);

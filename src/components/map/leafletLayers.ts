@@ -3,15 +3,17 @@ import * as L from 'leaflet';
 import { DISTRICTS, districtName } from '@core/courts/districts';
 import type { Point } from '@core/courts/types';
 import type { Language } from '@core/language';
+import { shortenText } from '@core/text';
 import { STROKE, TOUCH_SIZE, colors, faces } from '@/theme';
 import { PIN_SIZE } from './clusters';
 import type { Cluster } from './clusters';
 
 const PIXEL_TYPE = `12px/16px "${faces.pixel}", monospace`;
 const NAME_HEIGHT = 16;
-const NAME_LETTER_WIDTH: Record<Language, number> = { en: 8.2, ko: 13 };
+const LETTER_WIDTH = { latin: 8.2, hangul: 13 };
+const COURT_NAME_LETTERS = 10;
 /** A name steps aside by one of these when a pin or another name has its place. */
-const NAME_SHIFTS = [0, 26, -26];
+const NAME_SHIFTS = [0, 24, -24];
 
 /** Text goes in as text, so a court's name can never become markup. */
 function element(tag: string, style: Partial<CSSStyleDeclaration>, text = ''): HTMLElement {
@@ -95,37 +97,63 @@ export function pinMarker(cluster: Cluster, label: string): L.Marker {
   return marker(cluster, button, [TOUCH_SIZE, TOUCH_SIZE], { zIndexOffset: 1000 });
 }
 
-/** The names that are in view and find room clear of `obstacles` and of each other. */
-export function districtNamesLayer(map: L.Map, language: Language, obstacles: Point[]): L.Layer {
+function widthOf(name: string): number {
+  const hangul = name.match(/[가-힣]/g)?.length ?? 0;
+  return hangul * LETTER_WIDTH.hangul + (name.length - hangul) * LETTER_WIDTH.latin;
+}
+
+/** The names of plain pins, then of districts: those in view that find room clear of everything else. */
+export function namesLayer(
+  map: L.Map,
+  language: Language,
+  clusters: Cluster[],
+  centre: Point,
+): L.Layer {
+  const places = [
+    ...clusters
+      .filter(({ text }) => !text)
+      .map(({ lat, lng, pins }) => ({
+        lat,
+        lng,
+        name: shortenText(pins[0].label, COURT_NAME_LETTERS),
+        color: colors.text,
+      })),
+    ...DISTRICTS.map((district) => ({
+      ...district,
+      name: districtName(district, language),
+      color: colors.muted,
+    })),
+  ];
   const boxAround = (middle: L.Point, width: number, height: number): L.Bounds =>
     L.bounds(middle.subtract([width / 2, height / 2]), middle.add([width / 2, height / 2]));
-  const taken = obstacles.map((at) =>
+  const taken = [...clusters, centre].map((at) =>
     boxAround(map.latLngToContainerPoint(at), PIN_SIZE, PIN_SIZE),
   );
   const [view, frame] = [map.getBounds(), L.bounds([0, 0], map.getSize())];
 
-  const names = DISTRICTS.filter((district) => view.contains(district)).flatMap((district) => {
-    const name = districtName(district, language);
-    const width = name.length * NAME_LETTER_WIDTH[language];
-    const { x, y } = map.latLngToContainerPoint(district);
-    const inset = width / 2 + 4;
-    const shownX = Math.min(Math.max(x, inset), map.getSize().x - inset);
-    const box = NAME_SHIFTS.map((shift) =>
-      boxAround(L.point(shownX, y + shift), width, NAME_HEIGHT),
-    ).find((place) => frame.contains(place) && !taken.some((other) => other.overlaps(place)));
-    if (!box) return [];
-    taken.push(boxAround(box.getCenter(), width + 2 * NAME_HEIGHT, 2 * NAME_HEIGHT));
-    const style = {
-      color: colors.muted,
-      font: PIXEL_TYPE,
-      textAlign: 'center',
-      whiteSpace: 'nowrap',
-      textShadow: `0 0 3px ${colors.panel}, 1px 1px 0 ${colors.panel}`,
-    };
-    const text = element('div', style, name);
-    text.setAttribute('aria-hidden', 'true');
-    const at = map.containerPointToLatLng(box.getCenter());
-    return marker(at, text, [width, NAME_HEIGHT], { interactive: false });
-  });
+  const names = places
+    .filter((place) => view.contains(place))
+    .flatMap(({ name, color, ...point }) => {
+      const width = widthOf(name);
+      const { x, y } = map.latLngToContainerPoint(point);
+      const inset = width / 2 + 4;
+      const shownX = Math.min(Math.max(x, inset), map.getSize().x - inset);
+      const box = NAME_SHIFTS.map((shift) =>
+        boxAround(L.point(shownX, y + shift), width, NAME_HEIGHT),
+      ).find((place) => frame.contains(place) && !taken.some((other) => other.overlaps(place)));
+      if (!box) return [];
+      taken.push(boxAround(box.getCenter(), width + 2 * NAME_HEIGHT, 2 * NAME_HEIGHT));
+      const style = {
+        color,
+        font: PIXEL_TYPE,
+        textAlign: 'center',
+        whiteSpace: 'nowrap',
+        textShadow: `0 0 3px ${colors.panel}, 1px 1px 0 ${colors.panel}`,
+      };
+      const text = element('div', style, name);
+      text.setAttribute('aria-hidden', 'true');
+      const at = map.containerPointToLatLng(box.getCenter());
+      return marker(at, text, [width, NAME_HEIGHT], { interactive: false });
+    });
   return L.layerGroup(names);
 }

@@ -10,11 +10,10 @@ import { searchFromDevice, searchFromDistrict } from '@/api/origin';
 import { useMe } from '@/api/session';
 import { RatePrompt } from '@/components/card/RatePrompt';
 import { GameListRow } from '@/components/games/GameListRow';
-import { NextGame } from '@/components/games/NextGame';
 import { useNow } from '@/components/games/useNow';
 import { AreaSheet } from '@/components/home/AreaSheet';
-import { BestMatches } from '@/components/home/BestMatches';
 import { FilterBar } from '@/components/home/FilterBar';
+import { ForYou } from '@/components/home/ForYou';
 import { GamesMap } from '@/components/home/GamesMap';
 import { LocationBanner } from '@/components/home/LocationBanner';
 import { NoGames } from '@/components/home/NoGames';
@@ -56,12 +55,8 @@ export default function HomeScreen(): ReactElement {
   const aboveList = (
     <Column style={styles.aboveList}>
       <LocationBanner origin={origin} />
-      {overview?.nextGame && <NextGame game={overview.nextGame} />}
       <RatePrompt />
-      {/* With one game in the list, there is nothing to choose between. */}
-      {overview && overview.total > 1 && overview.matches.length > 0 && (
-        <BestMatches games={overview.matches} />
-      )}
+      {overview && <ForYou overview={overview} />}
       {overview && overview.total > 0 && (
         <Row spacing="none" style={styles.heading}>
           <Row spread wrap grow spacing="none">

@@ -1,7 +1,7 @@
-/** A short strip that scrolls sideways, so that the list below stays in view. */
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import type { MatchedGame } from '@core/games/types';
+/** The player's next game, and best matches in a strip that scrolls sideways so that the list below stays in view. */
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import type { MatchedGame, Overview } from '@core/games/types';
 import { openGame } from '@/api/games';
 import { useFormats } from '@/i18n/formats';
 import { matchInWords } from '@/i18n/gameMatch';
@@ -10,14 +10,31 @@ import { useLanguage } from '@/i18n/language';
 import { useWords } from '@/i18n/strings';
 import { colors, gap } from '@/theme';
 import { matchInks } from '../games/GameListRow';
+import { NextGame } from '../games/NextGame';
 import { useGameWording } from '../games/useGameWording';
 import { Row, panelStyle } from '../Layout';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
 const CARD_WIDTH = 272;
+/** Under this height the next game joins the strip, having no room for a line of its own. */
+const SHORT_WINDOW = 720;
 
-export function BestMatches({ games }: { games: MatchedGame[] }): ReactElement {
+export function ForYou({ overview }: { overview: Overview }): ReactElement {
+  const { nextGame, total } = overview;
+  // With one game in the list, there is nothing to choose between.
+  const matches = total > 1 ? overview.matches : [];
+  const next = nextGame && <NextGame game={nextGame} />;
+  const sharesStrip = useWindowDimensions().height < SHORT_WINDOW && matches.length > 0;
+  return (
+    <>
+      {!sharesStrip && next}
+      {matches.length > 0 && <Matches games={matches} leading={sharesStrip && next} />}
+    </>
+  );
+}
+
+function Matches({ games, leading }: { games: MatchedGame[]; leading: ReactNode }): ReactElement {
   const words = useWords(homeStrings);
   const language = useLanguage();
   const formats = useFormats();
@@ -33,6 +50,7 @@ export function BestMatches({ games }: { games: MatchedGame[] }): ReactElement {
       style={styles.strip}
       contentContainerStyle={styles.cards}
     >
+      {leading && <View style={styles.leading}>{leading}</View>}
       {games.map((game) => {
         const ink = matchInks[game.match.grade];
         const { verdict, reasons } = matchInWords(game.match, language);
@@ -80,5 +98,6 @@ const styles = StyleSheet.create({
   strip: { marginHorizontal: -gap.lg },
   cards: { flexGrow: 1, gap: gap.sm, paddingHorizontal: gap.lg },
   card: { width: CARD_WIDTH, justifyContent: 'flex-start', paddingVertical: gap.sm },
+  leading: { width: CARD_WIDTH, justifyContent: 'center' },
   alone: { flexGrow: 1 },
 });
