@@ -19,6 +19,7 @@ describe('a typed list', () => {
       'a title and empty rows',
       'Our courts, 2027\n\nName\tLatitude (WGS84)\tLongitude\n\t\t\n강변 농구장\t37.53\t127.07\n\n',
     ],
+    ['full-width digits', '이름,위도,경도\n강변 농구장,３７.５３,１２７.０７'],
     ['decomposed Hangul', '이름,위도,경도\n강변 농구장,37.53,127.07'.normalize('NFD')],
   ])('reads the same with %s, in UTF-8 and UTF-16', (_form, text) => {
     for (const encoding of ['utf-8', 'utf-16le'])

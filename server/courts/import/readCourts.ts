@@ -25,7 +25,8 @@ export interface CourtFile {
 type Cells = (meaning: Exclude<keyof Columns, 'titles'>) => string[];
 
 /** Degrees have no thousands, so a comma is a decimal mark. */
-function degrees(cell = ''): number {
+function degrees(typed = ''): number {
+  const cell = typed.normalize('NFKC');
   return /^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i.test(cell) ? Number(cell.replace(',', '.')) : NaN;
 }
 
