@@ -6,4 +6,6 @@ module.exports = {
     // Bundles only the Paper components that we use.
     'react-native-paper/babel',
   ],
+  // Jest cannot run import().
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
