@@ -17,7 +17,7 @@ import { FORMATS, MY_GAMES_LISTS, RADII_KM, SERIES_SCOPES } from './types';
 export const DURATION_MIN = { least: 30, most: 240 } as const;
 export const CAPACITY = { least: 2, most: 20 } as const;
 export const MAX_WEEKS = 12;
-export const MAX_FEE_KRW = 1_000_000;
+const MAX_FEE_KRW = 1_000_000;
 export const HOME_TIME_ZONE = 'Asia/Seoul';
 
 function isTimeZone(name: string): boolean {

@@ -17,7 +17,7 @@ export type EntryState = 'pending' | 'approved' | 'waitlisted' | 'removed' | 'le
 export type MyState = EntryState | 'host' | null;
 
 /** `concealed` marks a placeholder for someone blocked, hidden or deleted: only its `id` is theirs. */
-export type RosterPlayer = Mini & { concealed?: true };
+export type SeatedPlayer = Mini & { concealed?: true };
 
 export interface GameRow {
   id: string;
@@ -35,7 +35,7 @@ export interface GameRow {
   feeKrw: number | null;
   seriesId: string | null;
   court: Court;
-  host: RosterPlayer;
+  host: SeatedPlayer;
   myState: MyState;
   distanceM?: number;
 }
@@ -53,7 +53,7 @@ export interface Standing {
 }
 
 export interface Entry extends Standing {
-  player: RosterPlayer;
+  player: SeatedPlayer;
   state: EntryState;
 }
 
@@ -154,7 +154,7 @@ export interface SearchPage extends Page<GameRow> {
 
 export interface Team {
   /** `attributes` is null for a concealed player. */
-  players: (RosterPlayer & { attributes: Attributes | null })[];
+  players: (SeatedPlayer & { attributes: Attributes | null })[];
   /** The team's mean. */
   overall: number;
   /** The team's mean of each. */

@@ -1,4 +1,4 @@
-import type { RosterPlayer } from '../games/types';
+import type { SeatedPlayer } from '../games/types';
 
 export const PRAISE_TAGS = ['on-time', 'fair-play', 'good-communication'] as const;
 export const ETIQUETTE_TAGS = [...PRAISE_TAGS, 'no-show'] as const;
@@ -15,7 +15,7 @@ export interface RatingSheet {
   title: string;
   window: RatingWindow;
   closesAt: string | null;
-  players: { player: RosterPlayer; rated: boolean }[];
+  players: { player: SeatedPlayer; rated: boolean }[];
 }
 
 /** A finished game with co-players whom the caller can still rate. */

@@ -1,6 +1,6 @@
 /** One game in full, as one viewer sees it, in one statement. */
 import { sql } from 'kysely';
-import type { Game, MyState, RosterPlayer } from '@core/games/types';
+import type { Game, MyState, SeatedPlayer } from '@core/games/types';
 import { blockedEitherWay, isoTime } from '../platform/database/fragments';
 import type { Db } from '../platform/database/types';
 import { found } from '../platform/http/api';
@@ -13,13 +13,13 @@ import {
   IS_PUBLIC,
   openableBy,
   placeInLineSql,
-  rosterPlayerJson,
+  seatedPlayerJson,
   rosterSummaryJson,
   STORED_AS_LIVE,
 } from './gameSql';
 
 type Person = Parameters<typeof standingOf>[0] & {
-  player: RosterPlayer;
+  player: SeatedPlayer;
   state: NonNullable<MyState>;
 };
 
@@ -58,7 +58,7 @@ export async function readGame(
   const { rows } = await sql<DetailRow>`
     select ${gameRowJson(viewerId, now, more)} as game, ${finishedAtSql(now)} as finished_at,
       (select json_agg(person) from (
-        select ${rosterPlayerJson(viewerId, 'entries.user_id')} as player, entries.state,
+        select ${seatedPlayerJson(viewerId, 'entries.user_id')} as player, entries.state,
           star_sum as "starSum", rating_count as "ratingCount",
           no_show_count as "noShowCount", games_finished as "gamesFinished"
         from entries left join standings using (user_id)

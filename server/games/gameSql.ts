@@ -5,11 +5,11 @@
 import { sql } from 'kysely';
 import type { Expression, RawBuilder } from 'kysely';
 import { DEFAULT_LOOK } from '@core/card/look';
-import type { GameStatus, MyState, RosterPlayer, RosterSummary } from '@core/games/types';
+import type { GameStatus, MyState, SeatedPlayer, RosterSummary } from '@core/games/types';
 import { courtJson } from '../courts/nearCourts';
 import { isoTime, visibleTo } from '../platform/database/fragments';
 
-const PLACEHOLDER: Omit<RosterPlayer, 'id'> = {
+const PLACEHOLDER: Omit<SeatedPlayer, 'id'> = {
   nickname: '—',
   photoUrl: null,
   position: 'SF',
@@ -53,10 +53,10 @@ export function openableBy(viewerId: string | null): RawBuilder<boolean> {
 }
 
 /** The Mini of the user in `column`, or a placeholder if the viewer may not see them. */
-export function rosterPlayerJson(
+export function seatedPlayerJson(
   viewerId: string | null,
   column: string,
-): RawBuilder<RosterPlayer> {
+): RawBuilder<SeatedPlayer> {
   const user = sql.ref(column);
   return sql`coalesce(
     (select mini from cards where cards.user_id = ${user} and ${visibleTo(viewerId, column)}),
@@ -108,6 +108,6 @@ export function gameRowJson<Row>(
   more?: RawBuilder<unknown>,
 ): RawBuilder<Row> {
   return sql`(select row_to_json(game_row) from (select ${FIXED_ROW_COLUMNS}, ${statusSql(now)} as status,
-    ${courtJsonById('games.court_id')} as court, ${rosterPlayerJson(viewerId, 'games.host_id')} as host,
+    ${courtJsonById('games.court_id')} as court, ${seatedPlayerJson(viewerId, 'games.host_id')} as host,
     ${myStateSql(viewerId, now)} as "myState" ${more ? sql`, ${more}` : sql``}) as game_row)`;
 }

@@ -6,7 +6,7 @@ import { id, instant, wholeNumber } from '@core/fields';
 import type { SearchQuery } from '@core/games/schemas';
 import { JOIN_CUT_OFF } from '@core/games/timing';
 import { courtsWithin } from '../courts/nearCourts';
-import { readCursor } from '../platform/cursors';
+import { readCursor, sqlPageJson } from '../platform/cursors';
 import { isoTime, visibleTo } from '../platform/database/fragments';
 import { courtJsonById, FIXED_ROW_COLUMNS, STORED_AS_LIVE } from './gameSql';
 
@@ -84,9 +84,7 @@ function listedRowJson(viewerId: string | null): RawBuilder<unknown> {
     games.distance_m as "distanceM") as game_row)`;
 }
 
-/** The cursor that `readCursor` reads, for the row named `games`. */
-const CURSOR = sql`translate(encode(convert_to(json_build_object(
-  'distanceM', games.distance_m, 'startAt', ${isoTime('games.start_at')}, 'id', games.id)::text, 'utf8'), 'base64'), E'+/=\\n', '-_')`;
+const POSITION = sql`json_build_object('distanceM', games.distance_m, 'startAt', ${isoTime('games.start_at')}, 'id', games.id)`;
 
 /** A SELECT of the page as JSON. A lateral join runs ring by ring, and stops once the page is full. */
 export function searchPageJson(search: Search): RawBuilder<unknown> {
@@ -99,9 +97,7 @@ export function searchPageJson(search: Search): RawBuilder<unknown> {
   const limit = sql`${query.limit}::int`;
 
   return sql`
-    select '{"items":[' || coalesce(string_agg(${listedRowJson(viewerId)}::text, ',') filter (where place <= ${limit}), '')
-      || '],"nextCursor":' || case when count(*) <= ${limit} then 'null'
-        else '"' || min(${CURSOR}) filter (where place = ${limit}) || '"' end || '}'
+    select ${sqlPageJson(listedRowJson(viewerId), POSITION, query.limit)}
     from (
       select *, row_number() over () as place from (select in_ring.* from (values (false), (true)) as ring (is_outer)
       cross join lateral (

@@ -4,16 +4,16 @@ import type { Attributes } from '@core/card/types';
 import { canSplitTeams } from '@core/games/rules';
 import { fairSplits } from '@core/games/teams';
 import type { Rated } from '@core/games/teams';
-import type { RosterPlayer, Team, Teams, TeamSplit } from '@core/games/types';
+import type { SeatedPlayer, Team, Teams, TeamSplit } from '@core/games/types';
 import { Refusal } from '@core/refusal';
 import type { Db } from '../platform/database/types';
 import { found } from '../platform/http/api';
-import { openableBy, rosterPlayerJson } from './gameSql';
+import { openableBy, seatedPlayerJson } from './gameSql';
 import { TOO_FEW_FOR_TEAMS } from './refusals';
 
 const SPLITS_OFFERED = 5;
 
-type Member = Rated & Attributes & { player: RosterPlayer };
+type Member = Rated & Attributes & { player: SeatedPlayer };
 
 function attributesBy(valueOf: (attribute: keyof Attributes) => number): Attributes {
   return Object.fromEntries(ATTRIBUTES.map((name) => [name, valueOf(name)])) as Attributes;
@@ -40,7 +40,7 @@ function splitOf([first, second]: [Member[], Member[]]): TeamSplit {
 /** Everyone gets the same teams: a concealed player's card counts, though it is not shown. */
 export async function readTeams(db: Db, viewerId: string | null, gameId: string): Promise<Teams> {
   const { rows } = await sql<Member>`
-    select ${rosterPlayerJson(viewerId, 'entries.user_id')} as player, rated.overall, rated.position,
+    select ${seatedPlayerJson(viewerId, 'entries.user_id')} as player, rated.overall, rated.position,
       ${sql.join(ATTRIBUTES.map((name) => sql.ref(`rated.${name}`)))}
     from games join entries on entries.game_id = games.id join cards as rated using (user_id)
     where games.id = ${gameId} and entries.state in ('host', 'approved') and ${openableBy(viewerId)}

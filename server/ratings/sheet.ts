@@ -6,7 +6,7 @@ import { RATING_PERIOD, ratingWindow, ratingsCloseAt } from '@core/ratings/rules
 import type { RatingDue, RatingSheet } from '@core/ratings/types';
 import { Refusal } from '@core/refusal';
 import { DAY } from '@core/time';
-import { finishedAtSql, openableBy, rosterPlayerJson, statusSql } from '../games/gameSql';
+import { finishedAtSql, openableBy, seatedPlayerJson, statusSql } from '../games/gameSql';
 import type { Db } from '../platform/database/types';
 import { found } from '../platform/http/api';
 
@@ -46,7 +46,7 @@ export async function readRatedGame(
     select title, ${finishedAtSql(now)} as finished_at, ${statusSql(now)} = 'cancelled' as cancelled,
       array(select user_id::text from entries where game_id = games.id and state in ('host', 'approved')) as roster,
       (select coalesce(json_agg(json_build_object(
-          'player', ${rosterPlayerJson(raterId, 'entries.user_id')}, 'rated', ${ratedBy(raterId)}) order by entries.seq), '[]')
+          'player', ${seatedPlayerJson(raterId, 'entries.user_id')}, 'rated', ${ratedBy(raterId)}) order by entries.seq), '[]')
         from ${coPlayersOf(raterId)}) as players
     from games where games.id = ${gameId} and ${openableBy(raterId)}`.execute(db);
   const { title, finishedAt, cancelled, roster, players } = found(rows[0]);

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { DEFAULT_DISTRICT } from '@core/courts/districts';
 import { DAY } from '@core/time';
 import { siteForTests } from '@testing/vitestSite';
-import { UPCOMING } from '../gamePlans';
+import { UPCOMING } from '../sampleGames';
 import { seedDemo } from '../seed';
 
 const server = await siteForTests({ demo: true });

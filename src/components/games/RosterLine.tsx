@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { RosterPlayer } from '@core/games/types';
+import type { SeatedPlayer } from '@core/games/types';
 import { useMe } from '@/api/session';
 import { gameDetailStrings } from '@/i18n/gameDetail';
 import { useWords } from '@/i18n/strings';
@@ -11,9 +11,9 @@ import { Row } from '../Layout';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 
-type RosterLineProps = ComponentProps<typeof PlayerLine> & { player: RosterPlayer };
+type RosterLineProps = ComponentProps<typeof PlayerLine> & { player: SeatedPlayer };
 
-export function useShownName({ concealed, nickname }: RosterPlayer): string {
+export function useShownName({ concealed, nickname }: SeatedPlayer): string {
   const words = useWords(gameDetailStrings);
   return concealed ? words.concealed : nickname;
 }

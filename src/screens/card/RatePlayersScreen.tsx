@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import type { RosterPlayer } from '@core/games/types';
+import type { SeatedPlayer } from '@core/games/types';
 import type { RatingSheet } from '@core/ratings/types';
 import { codeOf } from '@/api/failure';
 import { useRatePlayers, useRatingSheet } from '@/api/ratings';
@@ -74,7 +74,7 @@ function Ratings({ gameId }: { gameId: string }): ReactElement {
 interface RatingFormProps {
   gameId: string;
   sheet: RatingSheet;
-  players: RosterPlayer[];
+  players: SeatedPlayer[];
 }
 
 function RatingForm({ gameId, sheet, players }: RatingFormProps): ReactElement {
@@ -82,7 +82,7 @@ function RatingForm({ gameId, sheet, players }: RatingFormProps): ReactElement {
   const { dayAndClock } = useFormats();
   const rate = useRatePlayers(gameId);
   const [opinions, setOpinions] = useState<Record<string, Opinion>>({});
-  const opinionOf = ({ id }: RosterPlayer): Opinion => opinions[id] ?? {};
+  const opinionOf = ({ id }: SeatedPlayer): Opinion => opinions[id] ?? {};
   const started = players.filter((player) => isStarted(opinionOf(player)));
   const markSaved = useDiscardGuard(started.length > 0);
   const ratings = players.flatMap((player) => {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { attributeNames, levelNames } from '@core/card/names';
 import { ATTRIBUTES } from '@core/card/types';
 import type { Level } from '@core/card/types';
-import type { RosterPlayer } from '@core/games/types';
+import type { SeatedPlayer } from '@core/games/types';
 import { levelThatFelt } from '@core/ratings/confirmation';
 import { MOST_STANDOUTS } from '@core/ratings/rules';
 import type { RatingInput } from '@core/ratings/schemas';
@@ -51,7 +51,7 @@ export function RatingPanel({
   player,
   opinion,
   onChange,
-}: OpinionProps & { player: RosterPlayer }): ReactElement {
+}: OpinionProps & { player: SeatedPlayer }): ReactElement {
   const [words, tags, common] = [
     useWords(ratingStrings),
     useWords(tagNames),

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { canManage } from '@core/games/rules';
 import { isUpcoming } from '@core/games/timing';
-import type { Entry, EntryState, RosterPlayer } from '@core/games/types';
+import type { Entry, EntryState, SeatedPlayer } from '@core/games/types';
 import { useDecideEntry } from '@/api/games';
 import { useIsOnline } from '@/api/online';
 import { gameDetailStrings } from '@/i18n/gameDetail';
@@ -71,7 +71,7 @@ export function Roster({ game, now }: { game: ShownGame; now: number }): ReactEl
   );
 }
 
-function RemoveButton({ gameId, player }: { gameId: string; player: RosterPlayer }): ReactElement {
+function RemoveButton({ gameId, player }: { gameId: string; player: SeatedPlayer }): ReactElement {
   const words = useWords(gameHostStrings);
   const name = useShownName(player);
   const online = useIsOnline();
