@@ -194,3 +194,22 @@ test('a refused message says why and is kept; one that is too long is not sent',
   await page.getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByText('No messages yet')).toBeVisible();
 });
+
+test('a message can be reported from its bubble, and blocking its sender ends the chat', async ({ server, openApp }) => {
+  const { ann, bo, id } = await chatOfTwo(server);
+  const rude = await say(server, bo, id, 'Stay home');
+  const page = await openApp(ann, '/chat');
+  await page.getByRole('button', { name: /^Bo, 1 unread/ }).click();
+  await bubbleOf(page, 'Bo: Stay home').click();
+  await page.getByRole('button', { name: 'Report', exact: true }).click();
+  await page.getByRole('radio').first().click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect
+    .poll(() => server.site.db.selectFrom('reports').select(['targetType', 'targetId']).execute())
+    .toEqual([{ targetType: 'message', targetId: rude.id }]);
+
+  await page.getByRole('button', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Block Bo' }).click();
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await expect(page.getByText('No chats yet')).toBeVisible();
+});

@@ -3,12 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { DAY } from '@core/time';
 import { hideGame } from '@server/games/takedown';
 import { countBadges } from '@server/live/lookups';
+import { runSweep } from '@server/platform/sweeps';
 import { setCommentHidden, setPostHidden } from '@server/posts/hide';
 import { newPost } from '@testing/posts';
 import { TestSocket } from '@testing/testSocket';
 import { siteForTests } from '@testing/vitestSite';
 import { eraseNotifications } from '../erase';
-import { NOTICE_LIFETIME } from '../inbox';
+import { NOTICE_LIFETIME, dropOldNotices } from '../inbox';
 
 const server = await siteForTests();
 const origin = await server.listen();
@@ -94,7 +95,7 @@ describe('the list', () => {
     server.travel(2 * DAY);
     const recent = await comment();
     server.travel(NOTICE_LIFETIME - DAY);
-    await server.sweep();
+    await runSweep(site, dropOldNotices);
     expect(await inboxOf(author)).toMatchObject([{ commentId: recent.id }]);
   });
 });
