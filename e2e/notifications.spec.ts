@@ -74,7 +74,7 @@ test('news is a toast while the app is in front, and the system’s notification
 
 test('each notice opens the place that it is about', async ({ server, openApp }) => {
   const [host, me] = [await server.newPlayer({ nickname: 'Bo' }), await server.newPlayer()];
-  const played = await playGame(server, [host, me]);
+  const playedId = await playGame(server, [host, me]);
   const next = await server.newGame(host);
   await server.must(me, `POST /games/${next.id}/join`);
   await server.must(host, `PATCH /games/${next.id}`, { capacity: 8, feeKrw: 3000 });
@@ -85,7 +85,7 @@ test('each notice opens the place that it is about', async ({ server, openApp })
   for (const [name, path] of [
     ['Bo commented on your post.', `/post/${post.id}?comment=${comment.id}`],
     ['The host changed the game: number of players, fee.', `/game/${next.id}`],
-    ['The game is over.', `/game/${played.id}/rate`],
+    ['The game is over.', `/game/${playedId}/rate`],
   ] as const) {
     await page.getByRole('button', { name }).click();
     await expect(page).toHaveURL(path);

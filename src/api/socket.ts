@@ -51,8 +51,11 @@ export function sendFrame(frame: UpFrame): void {
   link.send(frame);
 }
 
+/** The cache lets a query's first fetch run on, though it may predate the news, so that one is repeated. */
 function reload(...queryKey: string[]): void {
-  void queryClient.invalidateQueries({ queryKey });
+  const onFirstFetch = queryClient.isFetching({ queryKey, predicate: ({ state }) => !state.data });
+  const invalidate = (): Promise<void> => queryClient.invalidateQueries({ queryKey });
+  void invalidate().then(() => (onFirstFetch ? invalidate() : undefined));
 }
 
 let watchedGameId: string | null = null;
