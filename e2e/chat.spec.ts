@@ -167,7 +167,11 @@ test('a long conversation opens at its end, and scrolls back to its start', asyn
   await say(server, bo, id, 'No. 131');
   await expect(bubbleOf(page, 'Bo: No. 131')).toBeInViewport();
 
-  await page.mouse.move(200, 400);
+  // As when the keyboard opens.
+  await page.setViewportSize({ width: 390, height: 500 });
+  await expect(bubbleOf(page, 'Bo: No. 131')).toBeInViewport({ ratio: 1 });
+
+  await page.mouse.move(200, 300);
   await expect(async () => {
     await page.mouse.wheel(0, -1500);
     await expect(bubbleOf(page, 'Bo: No. 1')).toBeInViewport({ timeout: 200 });

@@ -1,5 +1,5 @@
 /** One sentence for each type of notice. Korean names are followed by 님, so one particle fits them all. */
-import type { Language } from '@core/language';
+import type { Language, Phrase } from '@core/language';
 import type { Notice } from '@core/notifications/types';
 import { formatsFor } from './formats';
 import { wordsOf } from './strings';
@@ -62,7 +62,7 @@ const sentences = {
   },
 } satisfies Strings;
 
-const fieldNames: Record<string, Record<Language, string>> = {
+const fieldNames: Record<string, Phrase> = {
   courtId: { en: 'court', ko: '코트' },
   title: { en: 'title', ko: '제목' },
   level: { en: 'level', ko: '레벨' },
@@ -87,10 +87,10 @@ export function noticeSentence(notice: Notice, language: Language): string {
       return words[type](name);
     case 'like':
       return words.like(name, notice.count ?? 1);
-    case 'change':
-      return words.change(
-        changed.flatMap((field) => fieldNames[field]?.[language] ?? []).join(', '),
-      );
+    case 'change': {
+      const fields = Object.entries(fieldNames).filter(([field]) => changed.includes(field));
+      return words.change(fields.map(([, names]) => names[language]).join(', '));
+    }
     case 'removal':
       if (state === 'pending') return words.declined;
       return state === 'waitlisted' ? words.offWaitlist : words.removed;
@@ -104,5 +104,6 @@ export function noticeSentence(notice: Notice, language: Language): string {
 /** Which game or post it is about. The games of a weekly series differ only by their day. */
 export function noticeSubject({ title, startAt }: Notice, language: Language): string {
   const name = title ?? wordsOf(sentences, language).goneGame;
-  return startAt ? `${name} · ${formatsFor(language).dayAndClock(startAt)}` : name;
+  if (!startAt) return name;
+  return `${name} · ${formatsFor(language).dayAndClock(startAt).replace(/ /g, '\u00A0')}`;
 }

@@ -4,6 +4,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useEffect, useMemo, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 import type { Mini } from '@core/card/types';
 import type { Message } from '@core/chat/types';
 import type { Thread } from '@/api/messages';
@@ -45,6 +46,16 @@ export function MessageList({
     if (lastUnsent) list.current?.scrollToEnd({ animated: false });
   }, [lastUnsent]);
 
+  // The keyboard and a growing message box take their room from the top, not from the last message.
+  const height = useRef(0);
+  const keepBottom = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const lost = height.current - layout.height;
+    height.current = layout.height;
+    if (lost <= 0 || !list.current) return;
+    const offset = list.current.getAbsoluteLastScrollOffset() + lost;
+    list.current.scrollToOffset({ offset, animated: false });
+  };
+
   const draw = ({ item, index }: { item: Message | Unsent; index: number }): ReactElement => {
     if (!('seq' in item)) return <UnsentBubble message={item} />;
     const before = messages[index - 1];
@@ -62,6 +73,7 @@ export function MessageList({
   return (
     <FlashList
       ref={list}
+      onLayout={keepBottom}
       data={items}
       renderItem={draw}
       keyExtractor={(item) => ('seq' in item ? item.id : item.clientId)}

@@ -10,6 +10,7 @@ import { notificationStrings } from '@/i18n/notifications';
 import { useWords } from '@/i18n/strings';
 import { TOUCH_SIZE, colors, gap, wash } from '@/theme';
 import type { Ink } from '@/theme';
+import { Avatar } from '../card/Avatar';
 import { Icon } from '../Icon';
 import type { IconName } from '../Icon';
 import { Column, Row, panelStyle } from '../Layout';
@@ -33,19 +34,26 @@ const MARKS: Record<NoticeType, [IconName, Ink]> = {
   like: ['heart', 'coral'],
 };
 
+const NAMING_THE_ACTOR: NoticeType[] = ['request', 'invitation', 'comment', 'reply'];
+
 export function NoticeRow({ notice, fresh }: { notice: Notice; fresh: boolean }): ReactElement {
   const language = useLanguage();
   const words = useWords(notificationStrings);
-  const [icon, ink] = MARKS[notice.type];
+  const { type, actor } = notice;
+  const [icon, ink] = MARKS[type];
   return (
     <Tappable
       label={null}
       onPress={() => router.push(noticePage(notice))}
       style={[panelStyle, styles.row, fresh && styles.fresh]}
     >
-      <View style={[styles.mark, { backgroundColor: wash(ink) }]}>
-        <Icon name={icon} color={ink} />
-      </View>
+      {actor && NAMING_THE_ACTOR.includes(type) ? (
+        <Avatar player={actor} />
+      ) : (
+        <View style={[styles.mark, { backgroundColor: wash(ink) }]}>
+          <Icon name={icon} color={ink} />
+        </View>
+      )}
       <Column grow spacing="xs">
         <Text>{noticeSentence(notice, language)}</Text>
         <Text variant="caption" color="muted" numberOfLines={2}>

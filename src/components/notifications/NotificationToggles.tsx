@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 import { NOTICE_TOPICS } from '@core/notifications/types';
 import { useChangeNotificationSettings, useNotificationSettings } from '@/api/notifications';
-import { askNotificationPermission, notificationPermission } from '@/device/notifications';
+import { offerReminders } from '@/api/reminders';
+import { notificationPermission } from '@/device/notifications';
 import { notificationStrings } from '@/i18n/notifications';
 import { useWords } from '@/i18n/strings';
 import { Button } from '../Button';
@@ -43,7 +44,7 @@ function PermissionNote(): ReactElement | null {
   if (!permission || permission === 'granted') return null;
 
   const canAsk = permission === 'undetermined';
-  const ask = (): void => void askNotificationPermission().then(() => refetch());
+  const ask = (): void => void offerReminders().then(() => refetch());
   return (
     <Panel>
       <Text variant="caption" color="muted">
