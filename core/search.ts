@@ -1,6 +1,6 @@
 /** What a search means: every word of it appears somewhere, whatever its case, width or normal form. */
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { foldText } from './text';
+import { foldText, shortenText } from './text';
 
 export const MAX_SEARCH_LENGTH = 100;
 
@@ -35,4 +35,16 @@ export function markMatches(text: string, query: string): TextRun[] {
     offset = end;
   }
   return runs;
+}
+
+const SHOWN_BEFORE_MATCH = 24;
+const SHOWN_IN_ALL = 300;
+
+/** A few lines' worth of `text`, from shortly before its first match. */
+export function aroundFirstMatch(text: string, query: string): TextRun[] {
+  const line = text.replace(/\s+/g, ' ');
+  const [first, second] = markMatches(line, query);
+  const before = second && !first?.matched ? [...splitGraphemes(first?.text ?? '')] : [];
+  const skipped = before.slice(0, -SHOWN_BEFORE_MATCH).join('').length;
+  return markMatches(shortenText((skipped ? '…' : '') + line.slice(skipped), SHOWN_IN_ALL), query);
 }

@@ -1,1 +1,1 @@
-export { default } from '@/screens/shell/NoSuchPageScreen';
+export { default } from '@/screens/community/CommunityScreen';
