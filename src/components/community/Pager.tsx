@@ -22,9 +22,9 @@ export function Pager({ index, onChange, onSwipe, children }: PagerProps): React
         shown.current = position;
         onChange(position);
       }}
-      onPageScrollStateChanged={({ nativeEvent }) =>
-        nativeEvent.pageScrollState === 'dragging' && onSwipe()
-      }
+      onPageScrollStateChanged={({ nativeEvent }) => {
+        if (nativeEvent.pageScrollState === 'dragging') onSwipe();
+      }}
       style={styles.pager}
     >
       {children.map((page) => (
