@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import type { Post } from '@core/posts/types';
 import { useEditPost, usePost } from '@/api/posts';
@@ -43,11 +43,12 @@ function EditPostForm({ post }: { post: Post }): ReactElement {
     images: draftPhotosOf(images),
     gameId: game?.id ?? null,
   });
-  const form = usePostForm(initial, useEditPost(id), () => {
-    markSaved();
-    goBack();
-  });
-  const markSaved = useDiscardGuard(form.dirty);
+  const [saved, setSaved] = useState(false);
+  const form = usePostForm(initial, useEditPost(id), () => setSaved(true));
+  useDiscardGuard(form.dirty && !saved);
+  useEffect(() => {
+    if (saved) goBack();
+  }, [saved]);
   return (
     <Screen
       scroll
