@@ -12,8 +12,8 @@ export const deletionStrings = {
     ko: '내가 연 예정된 게임은 취소되고, 신청한 게임에서는 빠져요.',
   },
   erased: {
-    en: 'Within 24 hours, all that you wrote is erased, chat messages too.',
-    ko: '채팅 메시지를 포함해 내가 쓴 모든 내용은 24시간 안에 완전히 지워져요.',
+    en: 'Within 24 hours, all that you wrote is erased, and your chats are erased for both sides.',
+    ko: '내가 쓴 모든 내용은 24시간 안에 완전히 지워지고, 채팅은 상대방에게서도 사라져요.',
   },
   stays: {
     en: 'Ratings that you gave and courts that you added stay, with no link to you.',

@@ -10,16 +10,16 @@ export const privacy: LegalSection[] = [
         ko: '로그인을 위해 이메일 주소와 비밀번호의 해시값, 또는 휴대폰 번호를 보관해요. 다른 선수에게는 보이지 않아요.',
       },
       {
-        en: 'To run the service: your card, games, ratings, alerts, posts, comments, likes, saved posts, listings, photos, chats, notifications, blocks and reports, until you delete them or your account.',
-        ko: '서비스를 위해 카드, 게임, 평가, 게임 알림 조건, 글, 댓글, 좋아요, 저장한 글, 판매 글, 사진, 채팅, 알림, 차단, 신고 내역을 직접 지우거나 계정을 삭제할 때까지 보관해요.',
+        en: 'To run the service: your card, games, ratings, alerts, posts, comments, likes, saved posts, listings, photos, chats, notifications, blocks and reports, until you delete them or your account. A copy of what you just created is kept for a day, so that a retry adds nothing twice.',
+        ko: '서비스를 위해 카드, 게임, 평가, 게임 알림 조건, 글, 댓글, 좋아요, 저장한 글, 판매 글, 사진, 채팅, 알림, 차단, 신고 내역을 직접 지우거나 계정을 삭제할 때까지 보관해요. 재시도로 두 번 등록되지 않도록, 새로 만든 내용의 사본을 하루 동안 따로 보관해요.',
       },
       {
         en: 'To limit abuse: counts of requests, under a hash of your network address, email address or number, for about an hour.',
         ko: '남용을 막기 위해 IP 주소, 이메일, 전화번호의 해시값별 요청 횟수를 한 시간쯤 보관해요.',
       },
       {
-        en: 'On your device: your sign-in, preferences, drafts and recent lists. Signing out removes what belongs to your account.',
-        ko: '기기에는 로그인 정보, 설정, 임시 저장한 내용, 최근 목록이 저장돼요. 로그아웃하면 계정에 속한 내용은 지워져요.',
+        en: 'On your device: your sign-in, preferences, drafts, and recent lists and chats. Signing out removes what belongs to your account.',
+        ko: '기기에는 로그인 정보, 설정, 임시 저장한 내용, 최근 목록과 채팅이 저장돼요. 로그아웃하면 계정에 속한 내용은 지워져요.',
       },
     ],
   },
@@ -31,8 +31,8 @@ export const privacy: LegalSection[] = [
         ko: '내 위치는 근처 게임과 코트를 찾는 데만 쓰고, 서버에 저장하거나 기록하지 않아요. 위치 대신 지역을 직접 골라도 돼요.',
       },
       {
-        en: 'A game alert for where you are keeps a rough area, not your exact position.',
-        ko: '현재 위치로 게임 알림을 만들면 정확한 위치가 아닌 대략의 구역만 저장해요.',
+        en: 'A game alert for where you are keeps an area about 2 km wide, not your exact position.',
+        ko: '현재 위치로 게임 알림을 만들면 정확한 위치가 아닌 약 2km 단위의 구역만 저장해요.',
       },
       {
         en: 'Photos are stripped of their metadata, GPS position included.',
