@@ -28,8 +28,9 @@ export function openedRowOf(id: string): GameRow | undefined {
   return queryClient.getQueryData<GameRow>(['game-row', id]);
 }
 
-export function useGame(id: string): UseQueryResult<Game> {
+export function useGame(id: string, options?: { refetchOnMount: false }): UseQueryResult<Game> {
   return useQuery({
+    ...options,
     queryKey: ['game', id],
     queryFn: ({ signal }) => api.get<Game>(pathOf(id), undefined, signal),
     staleTime: 0,

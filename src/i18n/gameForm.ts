@@ -11,6 +11,7 @@ export const gameFormStrings = {
   date: { en: 'Date', ko: '날짜' },
   time: { en: 'Time', ko: '시간' },
   duration: { en: 'Length', ko: '게임 시간' },
+  until: { en: (end: string) => `Until ${end}`, ko: (end: string) => `${end}까지` },
   level: { en: 'Level', ko: '레벨' },
   levelHint: {
     en: 'You can host up to one level from your own.',
@@ -36,7 +37,6 @@ export const gameFormStrings = {
     ko: '같은 요일, 같은 시간, 같은 코트에서 열어요.',
   },
   weeks: { en: 'Weeks', ko: '반복 횟수' },
-  lastOn: { en: (day: string) => `Until ${day}`, ko: (day: string) => `${day}까지` },
   fee: { en: 'Fee per player in won (optional)', ko: '1인 참가비 (선택)' },
   feeHint: {
     en: 'For information only. Players pay you directly.',

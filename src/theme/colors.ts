@@ -1,5 +1,6 @@
 /** The one dark theme. No colour is written outside this folder. */
 import type { Level, Position } from '@core/card/types';
+import type { Match } from '@core/games/types';
 
 export const grounds = {
   ground: '#1A1A2E',
@@ -42,6 +43,12 @@ export const positionInks: Record<Position, Ink> = {
   SF: 'gold',
   PF: 'orange',
   C: 'coral',
+};
+
+export const matchInks: Record<Match['grade'], Ink> = {
+  good: 'green',
+  fair: 'blue',
+  poor: 'orange',
 };
 
 /** The faint fill behind an outlined control of that ink. */

@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { levelGap } from '@core/games/rules';
 import { isLive } from '@core/games/timing';
-import type { GameRow, Match, MyGameRow } from '@core/games/types';
+import type { GameRow, MyGameRow } from '@core/games/types';
 import { openGame } from '@/api/games';
 import { useMe } from '@/api/session';
 import { useFormats } from '@/i18n/formats';
-import { levelGapInWords, matchInWords } from '@/i18n/gameMatch';
+import { levelGapInWords } from '@/i18n/gameMatch';
 import { gameRowStrings } from '@/i18n/gameRow';
 import { useLanguage } from '@/i18n/language';
 import { useWords } from '@/i18n/strings';
-import { colors, gap } from '@/theme';
-import type { Ink } from '@/theme';
+import { gap } from '@/theme';
 import { Icon } from '../Icon';
 import { Row, panelStyle } from '../Layout';
 import { LevelTag, Tag } from '../Tag';
@@ -21,15 +20,8 @@ import { Text } from '../Text';
 import { SeatsMeter } from './SeatsMeter';
 import { useGameWording } from './useGameWording';
 
-type ListedGame = GameRow & Partial<MyGameRow> & { match?: Match };
+type ListedGame = GameRow & Partial<MyGameRow>;
 
-export const matchInks: Record<Match['grade'], Ink> = {
-  good: 'green',
-  fair: 'blue',
-  poor: 'orange',
-};
-
-/** A game that carries a `match` also says why it suits. */
 export function GameListRow({
   game,
   onPress = openGame,
@@ -39,9 +31,8 @@ export function GameListRow({
 }): ReactElement {
   const words = useWords(gameRowStrings);
   const formats = useFormats();
-  const language = useLanguage();
   const start = useGameWording().start(game);
-  const { court, match, feeKrw, distanceM } = game;
+  const { court, feeKrw, distanceM } = game;
   const facts = [
     court.name,
     words[game.format],
@@ -50,11 +41,7 @@ export function GameListRow({
   ];
 
   return (
-    <Tappable
-      label={null}
-      onPress={() => onPress(game)}
-      style={[panelStyle, styles.row, match && { borderColor: colors[matchInks[match.grade]] }]}
-    >
+    <Tappable label={null} onPress={() => onPress(game)} style={[panelStyle, styles.row]}>
       <Row spread wrap>
         <Text variant="label" color={isLive(game.status) ? 'gold' : 'muted'}>
           {start}
@@ -76,11 +63,6 @@ export function GameListRow({
         <Standing game={game} />
         {isLive(game.status) && <Seats game={game} />}
       </Row>
-      {match && (
-        <Text variant="caption" color={matchInks[match.grade]}>
-          {matchInWords(match, language).reasons}
-        </Text>
-      )}
     </Tappable>
   );
 }

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
+import { memo, useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import { startOf } from '@core/games/timing';
+import type { GameRow } from '@core/games/types';
 import { codeOf } from '@/api/failure';
 import { openedRowOf, useGame } from '@/api/games';
 import { useWatchGame } from '@/api/socket';
@@ -18,12 +20,7 @@ export default function GameDetailScreen(): ReactElement {
   const query = useGame(id);
   useWatchGame(id);
   const row = openedRowOf(id);
-  const whole = query.data;
-  // Only the row knows how far away the court is.
-  const game = whole
-    ? { ...whole, ...(row?.court.id === whole.court.id && { distanceM: row.distanceM }) }
-    : row;
-  const now = useNow(game ? startOf(game) : 0);
+  const game = query.data ?? row;
 
   if (!game || codeOf(query.error) === 'not_found') {
     return (
@@ -32,16 +29,43 @@ export default function GameDetailScreen(): ReactElement {
       </Screen>
     );
   }
+  // Only the row knows how far away the court is.
+  return (
+    <GameView game={game} distanceM={row?.court.id === game.court.id ? row.distanceM : undefined} />
+  );
+}
+
+/** Memoised, since the router draws a screen a second time as it takes focus. */
+const GameView = memo(function GameView({
+  game,
+  distanceM,
+}: {
+  game: GameRow;
+  distanceM?: number;
+}) {
+  const now = useNow(startOf(game));
+  // What the row held is painted first, and the rest a frame later.
+  const restIsDue = useDeferredValue(true, false);
   return (
     <Screen
       scroll
-      actions={<GameActions game={game} now={now} />}
+      actions={restIsDue && <GameActions game={game} now={now} />}
       footer={<JoinBar game={game} now={now} />}
     >
-      <GameFacts game={game} now={now} />
+      <GameFacts game={game} distanceM={distanceM} now={now} />
+      {restIsDue && <GameBody game={game} now={now} />}
+    </Screen>
+  );
+});
+
+function GameBody({ game, now }: { game: GameRow; now: number }): ReactElement {
+  const query = useGame(game.id, { refetchOnMount: false });
+  const whole = query.data;
+  return (
+    <>
       {whole && <AboveRoster game={whole} now={now} />}
       <Roster game={game} now={now} />
       {whole ? <BelowRoster game={whole} now={now} /> : <QueryGap query={query} />}
-    </Screen>
+    </>
   );
 }

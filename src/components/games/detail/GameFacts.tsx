@@ -18,16 +18,17 @@ import { useGameWording } from '../useGameWording';
 
 interface GameFactsProps {
   game: GameRow;
+  distanceM?: number;
   now: number;
 }
 
-export function GameFacts({ game, now }: GameFactsProps): ReactElement {
+export function GameFacts({ game, distanceM, now }: GameFactsProps): ReactElement {
   const words = useWords(gameDetailStrings);
   const terms = useWords(gameRowStrings);
   const formats = useFormats();
   const start = useGameWording().start(game);
   const countdown = useCountdown(game, now);
-  const { court, distanceM, feeKrw } = game;
+  const { court, feeKrw } = game;
   const place = [
     distanceM !== undefined && formats.distance(distanceM),
     court.indoor ? terms.indoor : terms.outdoor,

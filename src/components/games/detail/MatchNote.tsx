@@ -6,9 +6,9 @@ import type { Game } from '@core/games/types';
 import { useMe } from '@/api/session';
 import { matchInWords } from '@/i18n/gameMatch';
 import { useLanguage } from '@/i18n/language';
+import { matchInks } from '@/theme';
 import { Panel } from '../../Layout';
 import { Text } from '../../Text';
-import { matchInks } from '../GameListRow';
 
 /** How the game fits the viewer's card, for as long as they are still choosing. */
 export function MatchNote({ game, now }: { game: Game; now: number }): ReactElement | null {

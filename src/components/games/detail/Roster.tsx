@@ -1,4 +1,5 @@
 /** Who is playing, and for the host, who is in line. */
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { canManage } from '@core/games/rules';
@@ -28,14 +29,13 @@ export function Roster({ game, now }: { game: ShownGame; now: number }): ReactEl
   const waitlisted = inState('waitlisted');
   const managing = canManage(game, now);
   const lineOf = (entry: Entry, tag?: string): ReactElement => (
-    <View key={entry.player.id} style={styles.ruled}>
-      <RosterLine
-        player={entry.player}
-        standing={entry}
-        tag={tag}
-        trailing={managing && <RemoveButton gameId={game.id} player={entry.player} />}
-      />
-    </View>
+    <EntryLine
+      key={entry.player.id}
+      gameId={game.id}
+      entry={entry}
+      tag={tag}
+      removable={managing}
+    />
   );
   const seats = [
     game.seatsLeft > 0 ? words.seatsLeft(game.seatsLeft) : full,
@@ -70,6 +70,27 @@ export function Roster({ game, now }: { game: ShownGame; now: number }): ReactEl
     </Column>
   );
 }
+
+interface EntryLineProps {
+  gameId: string;
+  entry: Entry;
+  tag?: string;
+  removable: boolean;
+}
+
+/** Memoised, so that a join draws one sprite and not twenty. */
+const EntryLine = memo(function EntryLine({ gameId, entry, tag, removable }: EntryLineProps) {
+  return (
+    <View style={styles.ruled}>
+      <RosterLine
+        player={entry.player}
+        standing={entry}
+        tag={tag}
+        trailing={removable && <RemoveButton gameId={gameId} player={entry.player} />}
+      />
+    </View>
+  );
+});
 
 function RemoveButton({ gameId, player }: { gameId: string; player: SeatedPlayer }): ReactElement {
   const words = useWords(gameHostStrings);

@@ -26,7 +26,7 @@ export function RepeatFields({ form }: { form: Form<GameDraft> }): ReactElement 
       {weeks > 1 && (
         <Stepper
           label={words.weeks}
-          hint={words.lastOn(formats.day(addWeeks(startAt, weeks - 1)))}
+          hint={words.until(formats.day(addWeeks(startAt, weeks - 1)))}
           error={form.errorOf('weeks')}
           value={weeks}
           range={{ least: 2, most: MAX_WEEKS }}

@@ -9,6 +9,7 @@ import { useWords } from '@/i18n/strings';
 import { FieldFrame } from '../../forms/Field';
 import type { Form } from '../../forms/useForm';
 import { Row } from '../../Layout';
+import { Text } from '../../Text';
 import { useNow } from '../useNow';
 import { withPicked } from './draft';
 import type { GameDraft } from './draft';
@@ -31,7 +32,15 @@ export function ScheduleFields({ form, currentStart }: ScheduleFieldsProps): Rea
 
   return (
     <>
-      <FieldFrame label={words.when} error={problem?.[language] ?? form.errorOf('startAt')}>
+      <FieldFrame
+        corner={
+          <Text variant="caption" color="gold">
+            {formats.dayAndClock(startAt)}
+          </Text>
+        }
+        label={words.when}
+        error={problem?.[language] ?? form.errorOf('startAt')}
+      >
         <Row wrap>
           {(['date', 'time'] as const).map((mode) => (
             <StartPicker
@@ -48,7 +57,7 @@ export function ScheduleFields({ form, currentStart }: ScheduleFieldsProps): Rea
       </FieldFrame>
       <Stepper
         label={words.duration}
-        hint={`${formats.day(startAt)} ${formats.clock(startAt)} – ${formats.clock(endOf(form.values))}`}
+        hint={words.until(formats.clock(endOf(form.values)))}
         error={form.errorOf('durationMin')}
         value={durationMin}
         shown={formats.span(durationMin * MINUTE)}
