@@ -201,3 +201,24 @@ test('the reminder comes two hours before, and moves or goes with its game', asy
   await page.clock.fastForward(0.5 * HOUR);
   await expect(reminder).toContainText('Later run');
 });
+
+test('a review written from a finished game shows under the next game at that court', async ({
+  server,
+  openApp,
+}) => {
+  const host = await server.newPlayer();
+  server.travel(-12 * HOUR);
+  const played = await server.newGame(host, { startAt: server.fromNow(HOUR) });
+  server.travel(12 * HOUR);
+  const next = await server.newGame(host, { courtId: played.court.id });
+
+  const page = await openApp(host, `/game/${played.id}`);
+  await button(page, 'Write a review').click();
+  await page.getByRole('textbox').first().fill('Bright lights');
+  await page.getByRole('textbox').last().fill('Easy to play past nine.');
+  await button(page, 'Post').click();
+  await expect(page).not.toHaveURL(/\/post\/new/);
+
+  const guest = await openApp(null, `/game/${next.id}`);
+  await expect(button(guest, /^Bright lights/)).toBeVisible();
+});

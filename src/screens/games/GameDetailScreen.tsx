@@ -31,7 +31,11 @@ export default function GameDetailScreen(): ReactElement {
   }
   // Only the row knows how far away the court is.
   return (
-    <GameView game={game} distanceM={row?.court.id === game.court.id ? row.distanceM : undefined} />
+    <GameView
+      key={id}
+      game={game}
+      distanceM={row?.court.id === game.court.id ? row.distanceM : undefined}
+    />
   );
 }
 

@@ -8,6 +8,7 @@ import { commonStrings } from '@/i18n/common';
 import { gameDetailStrings } from '@/i18n/gameDetail';
 import { useWords } from '@/i18n/strings';
 import { Button } from '../../Button';
+import { CourtReviews } from '../../community/PostDigest';
 import { Column, Row } from '../../Layout';
 import { Text } from '../../Text';
 import { AnnounceButton } from './AnnounceButton';
@@ -52,6 +53,16 @@ export function AboveRoster({ game, now }: SectionsProps): ReactElement {
             label={words.runItBack}
             onPress={() => router.push(`/game/new?from=${game.id}`)}
           />
+          {game.status !== 'cancelled' && (
+            <Button
+              small
+              grow
+              ink="blue"
+              icon="pencil"
+              label={words.writeReview}
+              onPress={() => router.push(`/post/new?tab=review&gameId=${game.id}`)}
+            />
+          )}
         </Row>
       )}
       <Announcements game={game} now={now} />
@@ -83,6 +94,7 @@ export function BelowRoster({ game, now }: SectionsProps): ReactElement {
         />
       )}
       {canManage(game, now) && <CancelButton game={game} />}
+      <CourtReviews courtId={game.court.id} />
     </>
   );
 }
