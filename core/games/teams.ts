@@ -15,14 +15,20 @@ interface Candidate {
   spread: number;
 }
 
+function countBits(bits: number): number {
+  let count = 0;
+  for (let rest = bits; rest; rest &= rest - 1) count++;
+  return count;
+}
+
 /** How unevenly the positions fall. Squares make two centres on one side worse than two odd ones out. */
-function spreadOf(players: Rated[], members: number): number {
-  const lead = POSITIONS.map(() => 0);
-  players.forEach(({ position }, index) => {
-    const place = POSITIONS.indexOf(position);
-    lead[place] = (lead[place] ?? 0) + (members & (1 << index) ? 1 : -1);
-  });
-  return lead.reduce((sum, difference) => sum + difference ** 2, 0);
+function spreadOf(positionGroups: number[], members: number): number {
+  let spread = 0;
+  for (const group of positionGroups) {
+    const lead = countBits(group & members) - countBits(group & ~members);
+    spread += lead * lead;
+  }
+  return spread;
 }
 
 /** The best `count` splits of two or more players: smallest gap in mean overall, then evenest positions. */
@@ -34,13 +40,19 @@ export function fairSplits<Player extends Rated>(
   const secondSize = players.length - firstSize;
   const overalls = players.map(({ overall }) => overall);
   const total = overalls.reduce((sum, overall) => sum + overall, 0);
+  const positionGroups = POSITIONS.map((wanted) =>
+    players.reduce(
+      (bits, { position }, index) => (position === wanted ? bits | (1 << index) : bits),
+      0,
+    ),
+  );
   const best: Candidate[] = [];
 
   const consider = (members: number, sum: number): void => {
     const gap = Math.abs(sum * secondSize - (total - sum) * firstSize);
     const worst = best[count - 1];
     if (worst && gap > worst.gap) return;
-    const spread = spreadOf(players, members);
+    const spread = spreadOf(positionGroups, members);
     if (worst && gap === worst.gap && spread >= worst.spread) return;
     best.push({ members, gap, spread });
     best.sort((one, other) => one.gap - other.gap || one.spread - other.spread).splice(count);
