@@ -29,11 +29,11 @@ interface Setting extends BrowserContextOptions {
 
 const size = (width: number, height: number): Setting => ({ viewport: { width, height } });
 
-/** A browser has no system text size, so each piece of text is doubled in place. */
+/** A browser has no system text size, so each piece of text is doubled in place, with the phone's caps on cards, tabs and titles. */
 const DOUBLE_TEXT = `[...document.querySelectorAll('div[dir], h1, input, textarea')]
   .map((text) => [text, parseFloat(getComputedStyle(text).fontSize), parseFloat(getComputedStyle(text).lineHeight)])
   .forEach(([text, size, line]) => {
-    const scale = Number(text.dataset.maxScale ?? 2);
+    const scale = text.closest('[role=img], [role=tab][aria-label]') ? 1.1 : size === 24 ? 1.3 : 2;
     Object.assign(text.style, { fontSize: size * scale + 'px', lineHeight: line * scale + 'px' });
   })`;
 
@@ -47,21 +47,46 @@ const SETTINGS: Record<string, Setting> = {
   'large-text': { locale: 'ko-KR', after: (page) => page.evaluate(DOUBLE_TEXT) },
   guest: { as: 'guest' },
   empty: { as: 'newcomer', locale: 'ko-KR', geolocation: { latitude: 33.5, longitude: 126.53 } },
-  loading: { before: (page) => page.route(({ pathname }) => API_READ.test(pathname), () => {}) },
+  loading: {
+    before: (page) =>
+      page.route(
+        ({ pathname }) => API_READ.test(pathname),
+        () => {},
+      ),
+  },
   failed: {
-    before: (page) => page.route(({ pathname }) => API_READ.test(pathname), (route) => route.abort()),
+    before: (page) =>
+      page.route(
+        ({ pathname }) => API_READ.test(pathname),
+        (route) => route.abort(),
+      ),
     // Two retries come first.
     after: (page) => page.waitForTimeout(3500),
   },
   offline: { after: (page) => page.evaluate("dispatchEvent(new Event('offline'))") },
 };
 
-async function photograph(browser: Browser, server: TestSite, pages: AppPage[], name: string): Promise<void> {
+async function photograph(
+  browser: Browser,
+  server: TestSite,
+  pages: AppPage[],
+  name: string,
+): Promise<void> {
   const { as, before, after, ...options } = SETTINGS[name] ?? {};
-  const tokens: unknown = await (as === 'newcomer' ? server.newPlayer({ nickname: '열여섯글자를꽉채운아주긴닉네임임' }) : server.must(null, 'POST /auth/sample'));
+  const tokens: unknown = await (as === 'newcomer'
+    ? server.newPlayer({ nickname: '열여섯글자를꽉채운아주긴닉네임임' })
+    : server.must(null, 'POST /auth/sample'));
   const origin = server.site.publicUrl;
-  const localStorage = as === 'guest' ? [] : [{ name: 'courtmate.tokens', value: JSON.stringify(tokens) }];
-  const page = await browser.newPage({ ...phoneContext, baseURL: origin, permissions: ['geolocation'], geolocation: GWANGJIN, storageState: { cookies: [], origins: [{ origin, localStorage }] }, ...options });
+  const localStorage =
+    as === 'guest' ? [] : [{ name: 'courtmate.tokens', value: JSON.stringify(tokens) }];
+  const page = await browser.newPage({
+    ...phoneContext,
+    baseURL: origin,
+    permissions: ['geolocation'],
+    geolocation: GWANGJIN,
+    storageState: { cookies: [], origins: [{ origin, localStorage }] },
+    ...options,
+  });
   await before?.(page);
   for (const shown of pages) {
     await page.goto(shown.path);
@@ -75,9 +100,13 @@ async function photograph(browser: Browser, server: TestSite, pages: AppPage[], 
 }
 
 async function drawReadmePicture(): Promise<void> {
-  const files = README_PAGES.map((name, index) => path.join(output, index % 2 ? 'ko-390' : 'en-390', `${name}.png`));
+  const files = README_PAGES.map((name, index) =>
+    path.join(output, index % 2 ? 'ko-390' : 'en-390', `${name}.png`),
+  );
   if (!files.every((file) => fs.existsSync(file))) return;
-  await sharp(files, { join: { across: files.length, shim: 12 } }).png({ palette: true }).toFile(path.join(root, 'docs/screens.png'));
+  await sharp(files, { join: { across: files.length, shim: 12 } })
+    .png({ palette: true })
+    .toFile(path.join(root, 'docs/screens.png'));
 }
 
 async function main(): Promise<void> {
@@ -88,7 +117,8 @@ async function main(): Promise<void> {
   const pages = await everyPage((url) => server.must(sample, `GET ${url}`));
   const browser = await chromium.launch(launchOptions);
   const chosen = process.argv.slice(2);
-  for (const name of chosen.length > 0 ? chosen : Object.keys(SETTINGS)) await photograph(browser, server, pages, name);
+  for (const name of chosen.length > 0 ? chosen : Object.keys(SETTINGS))
+    await photograph(browser, server, pages, name);
   await drawReadmePicture();
   await browser.close();
   await server.close();

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import type { KeyboardEvent, ReactElement } from 'react';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { TOUCH_SIZE } from '@/theme';
 
@@ -9,6 +9,15 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
 }
+
+/** React Native for Web lets Space press buttons only, but it is the key for boxes, switches and tabs too. */
+const pressOnSpace = {
+  onKeyDown(event: KeyboardEvent<HTMLElement>): void {
+    if (event.key !== ' ' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    event.currentTarget.click();
+  },
+};
 
 /** The base of every control: thumb-sized, labelled, and visibly pressed. */
 export function Tappable({
@@ -21,6 +30,7 @@ export function Tappable({
   return (
     <Pressable
       {...props}
+      {...(Platform.OS === 'web' && role !== 'button' && pressOnSpace)}
       role={role}
       aria-label={label ?? undefined}
       style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}

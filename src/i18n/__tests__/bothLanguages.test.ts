@@ -15,7 +15,7 @@ const sources = ['src', 'core', 'server'].flatMap((folder) =>
 
 /** Every `{en, ko}` in a file, and every word written straight into a screen. */
 function wordsIn(file, text) {
-  const found = { pairs: [], bare: [] };
+  const found = { pairs: [] as any[], bare: [] as string[] };
   const visit = (node) => {
     if (ts.isObjectLiteralExpression(node)) {
       const [en, ko] = ['en', 'ko'].map((name) => node.properties.find((property) => property.name?.getText() === name));
