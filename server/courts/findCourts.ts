@@ -10,12 +10,13 @@ import type { Db } from '../platform/database/types';
 import { courtsWithin, distanceSql } from './nearCourts';
 
 const HALF_THE_EARTH_M = 20_100_000;
+const USUAL_REACH_KM = 10;
 const position = yup.object({
   id: id().required(),
   distanceM: wholeNumber(0, HALF_THE_EARTH_M).default(0),
 });
 
-export async function findCourts(db: Db, search: CourtSearch): Promise<Page<FoundCourt>> {
+async function pageOfCourts(db: Db, search: CourtSearch): Promise<Page<FoundCourt>> {
   const { q = '', lat, lng, radiusKm, limit } = search;
   const after = readCursor(search.cursor, position);
   const point = lat === undefined || lng === undefined ? undefined : { lat, lng };
@@ -44,4 +45,13 @@ export async function findCourts(db: Db, search: CourtSearch): Promise<Page<Foun
     (court) => ({ id: court.id, distanceM: court.distanceM }),
     (court) => court,
   );
+}
+
+export async function findCourts(db: Db, search: CourtSearch): Promise<Page<FoundCourt>> {
+  if (search.lat !== undefined && !search.radiusKm && !search.q) {
+    // A circle that overfills the page holds the nearest courts, and spares measuring all the others.
+    const close = await pageOfCourts(db, { ...search, radiusKm: USUAL_REACH_KM });
+    if (close.nextCursor) return close;
+  }
+  return pageOfCourts(db, search);
 }

@@ -79,6 +79,13 @@ test('search finds every word in the name or address, however it is spaced, case
   for (const q of ['_', '\\', '뚝섬 마포']) expect(await namesFor({ q }), q).toEqual([]);
 });
 
+test('with a point and no radius, paging goes on from the close courts to the far ones', async () => {
+  const names = ['0.01', '0.02', '0.03', '0.04', '0.2', '3'];
+  for (const name of names.toReversed())
+    await server.newCourt({ name, lat: SEOUL.lat + Number(name) });
+  expect(await namesFor({ ...SEOUL, limit: 2 })).toEqual(names);
+});
+
 test('with no query every court is listed once, by name', async () => {
   for (const name of ['b', 'a', '가'.repeat(80), 'a', 'c']) await server.newCourt({ name });
   expect(await namesFor({ limit: 1 })).toEqual(['a', 'a', 'b', 'c', '가'.repeat(80)]);
