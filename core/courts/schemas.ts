@@ -2,8 +2,8 @@ import * as yup from 'yup';
 import { decimal, flag, latitude, longitude, text } from '../fields';
 import { pagingFields } from '../paging';
 
-export const COURT_NAME_LENGTH = { min: 1, max: 80 };
-export const COURT_ADDRESS_LENGTH = 200;
+const COURT_NAME_LENGTH = { min: 1, max: 80 };
+const COURT_ADDRESS_LENGTH = 200;
 /** Maps end here, and so does the radius search. */
 export const MAX_COURT_LATITUDE = 85;
 /** A new court this close to a known one is probably the same court. */

@@ -48,7 +48,7 @@ export default function HomeScreen(): ReactElement {
   useFocusEffect(useCallback(() => void refreshNearby(), []));
   const list = useRef<FlashListRef<GameRow>>(null);
   useEffect(
-    () => void list.current?.scrollToOffset({ offset: 0, animated: false }),
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
     [origin.name, filters.radiusKm, filters.day, filters.level, filters.includeFull],
   );
 
