@@ -108,3 +108,10 @@ test('offline, my card still shows and turns over', async ({ server, openApp }) 
   await button(page, 'Flip back').click();
   await expect(card(page)).toBeVisible();
 });
+
+test('my card leads to tips for my weakest attribute', async ({ server, openApp }) => {
+  const page = await openApp(await server.newPlayer({ pass: 2 }), '/profile');
+  await button(page, 'Tips to improve: Pass').click();
+  await expect(page).toHaveURL('/community?tab=tip&attribute=pass');
+  await expect(page.getByRole('tab', { name: 'Tips' })).toHaveAttribute('aria-selected', 'true');
+});

@@ -73,3 +73,18 @@ test('the third answer confirms the level on the card, and an answer needs its s
     /Pass 6 \(confirmed by 3\), Speed 6, .*Level confirmed by 3 co-players/,
   );
 });
+
+test('when most co-players disagree, only the owner is told', async ({ server, openApp }) => {
+  const [player, ...raters] = await newPlayers(server, 4);
+  const game = await playGame(server, [player, ...raters]);
+  for (const rater of raters) {
+    await server.must(rater, `POST /games/${game}/ratings`, {
+      ratings: [{ rateeId: player.id, stars: 5, levelFelt: 'higher' }],
+    });
+  }
+  const own = await openApp(player, '/profile');
+  await expect(own.getByText('you play closer to Advanced')).toBeVisible();
+  const other = await openApp(raters[0], `/player/${player.id}`);
+  await expect(other.getByRole('img', { name: /overall 60/ })).toBeVisible();
+  await expect(other.getByText(/closer to|Level confirmed/)).toHaveCount(0);
+});

@@ -2,8 +2,9 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import type { View } from 'react-native';
-import { levelNames } from '@core/card/names';
-import type { Level } from '@core/card/types';
+import { weakestAttribute } from '@core/card/advice';
+import { attributeNames, levelNames } from '@core/card/names';
+import type { Attribute, Level } from '@core/card/types';
 
 import { usePlayer } from '@/api/players';
 import { useSharePage } from '@/api/site';
@@ -12,6 +13,7 @@ import { Button } from '@/components/Button';
 import { useTallyStart } from '@/components/card/tallyStart';
 import { Reputation } from '@/components/card/Reputation';
 import { TwoSidedCard } from '@/components/card/TwoSidedCard';
+import { PlayerPosts } from '@/components/community/PostDigest';
 import { IconButton } from '@/components/IconButton';
 import { Column, Panel, Row } from '@/components/Layout';
 import { QueryGap } from '@/components/lists/QueryGap';
@@ -115,6 +117,17 @@ export function OwnProfile({ id, tab }: { id: string; tab?: boolean }): ReactEle
         />
       )}
     </Screen>
+  );
+}
+
+function TipsRow({ attribute }: { attribute: Attribute }): ReactElement {
+  const label = useWords(profileStrings).tips(useWords(attributeNames)[attribute]);
+  return (
+    <MenuRow
+      icon="zap"
+      label={label}
+      onPress={() => router.navigate(`/community?tab=tip&attribute=${attribute}`)}
+    />
   );
 }
 

@@ -11,6 +11,7 @@ import { Button } from '@/components/Button';
 import { CompareSheet } from '@/components/card/CompareSheet';
 import { Reputation } from '@/components/card/Reputation';
 import { TwoSidedCard } from '@/components/card/TwoSidedCard';
+import { PlayerPosts } from '@/components/community/PostDigest';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { QueryGap } from '@/components/lists/QueryGap';
@@ -96,6 +97,7 @@ function OtherProfile({ player }: { player: Player }): ReactElement {
         busy={chat.isPending}
         onPress={() => chat.run({ userId: player.id, subjectType: 'direct' })}
       />
+      <PlayerPosts playerId={player.id} />
       {menuOpen && (
         <MenuSheet
           title={player.nickname}
