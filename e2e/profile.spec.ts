@@ -109,9 +109,15 @@ test('offline, my card still shows and turns over', async ({ server, openApp }) 
   await expect(card(page)).toBeVisible();
 });
 
-test('my card leads to tips for my weakest attribute', async ({ server, openApp }) => {
-  const page = await openApp(await server.newPlayer({ pass: 2 }), '/profile');
-  await button(page, 'Tips to improve: Pass').click();
-  await expect(page).toHaveURL('/community?tab=tip&attribute=pass');
-  await expect(page.getByRole('tab', { name: 'Tips' })).toHaveAttribute('aria-selected', 'true');
+test('my card leads to tips for my weakest attribute, from its tab and from its link', async ({
+  server,
+  openApp,
+}) => {
+  const me = await server.newPlayer({ pass: 2 });
+  for (const path of ['/profile', `/player/${me.id}`]) {
+    const page = await openApp(me, path);
+    await button(page, 'Tips to improve: Pass').click();
+    await expect(page).toHaveURL('/community?tab=tip&attribute=pass');
+    await expect(page.getByRole('tab', { name: 'Tips' })).toHaveAttribute('aria-selected', 'true');
+  }
 });

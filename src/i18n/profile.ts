@@ -28,7 +28,6 @@ export const profileStrings = {
   edit: { en: 'Edit card', ko: '카드 수정' },
   myGames: { en: 'My games', ko: '내 게임' },
   myListings: { en: 'My listings', ko: '내 판매 글' },
-  myListings: { en: 'My listings', ko: '내 판매글' },
   savedPosts: { en: 'Saved posts', ko: '저장한 글' },
   tips: {
     en: (skill: string) => `Tips to improve: ${skill}`,

@@ -97,7 +97,14 @@ export function OwnProfile({ id, tab }: { id: string; tab?: boolean }): ReactEle
           label={words.myListings}
           onPress={() => router.push('/my-listings')}
         />
+        <MenuRow
+          icon="bookmark"
+          label={words.savedPosts}
+          onPress={() => router.push('/post-list?saved=1')}
+        />
+        {player && <TipsRow attribute={weakestAttribute(player.card)} />}
       </Column>
+      <PlayerPosts playerId={id} />
       {sharing && player && (
         <MenuSheet
           title={common.share}
@@ -126,7 +133,11 @@ function TipsRow({ attribute }: { attribute: Attribute }): ReactElement {
     <MenuRow
       icon="zap"
       label={label}
-      onPress={() => router.navigate(`/community?tab=tip&attribute=${attribute}`)}
+      onPress={() => {
+        // From `/player/ID`, back to the tabs that are already open.
+        if (router.canDismiss()) router.dismissAll();
+        router.navigate(`/community?tab=tip&attribute=${attribute}`);
+      }}
     />
   );
 }
