@@ -39,6 +39,7 @@ export const gameDetailStrings = {
   teams: { en: 'Fair teams', ko: '팀 나누기' },
   runItBack: { en: 'Run it back', ko: '한 판 더' },
   writeReview: { en: 'Write a review', ko: '후기 쓰기' },
+  postIt: { en: 'Post to the community', ko: '커뮤니티에 올리기' },
   messageHost: { en: 'Message host', ko: '호스트에게 메시지' },
   announcements: { en: 'Announcements', ko: '공지' },
   rosterOnly: { en: 'Only the roster sees these', ko: '참가자에게만 보여요' },

@@ -9,8 +9,9 @@ import { showToast } from '@/api/toasts';
 import { commonStrings } from '@/i18n/common';
 import { gameDetailStrings } from '@/i18n/gameDetail';
 import { useWords } from '@/i18n/strings';
-import { goBack } from '@/navigation/gate';
+import { goBack, openAsPlayer } from '@/navigation/gate';
 import { IconButton } from '../../IconButton';
+import type { MenuItem } from '../../MenuRow';
 import { useSafetyMenu } from '../../moderation/useSafetyMenu';
 import { MenuSheet } from '../../Sheet';
 
@@ -26,6 +27,12 @@ export function GameActions({ game, now }: { game: GameRow; now: number }): Reac
     owner: game.host.concealed ? null : game.host,
     onBlocked: goBack,
   });
+  const postIt: MenuItem = {
+    icon: 'article',
+    label: words.postIt,
+    onPress: () => openAsPlayer(`/post/new?tab=free&gameId=${game.id}`),
+  };
+  const items = isUpcoming(game, now) ? [postIt, ...safety.items] : safety.items;
   // The system hands an .ics file to its calendar, so the app needs no calendar permission.
   const addToCalendar = (): void =>
     void Linking.openURL(calendarUrlOf(game.id)).catch((error: Error) =>
@@ -42,11 +49,11 @@ export function GameActions({ game, now }: { game: GameRow; now: number }): Reac
         label={common.share}
         onPress={() => sharePage(game.title, gamePage(game.id))}
       />
-      {safety.items.length > 0 && (
+      {items.length > 0 && (
         <IconButton icon="moreHorizontal" label={common.more} onPress={() => setMenuOpen(true)} />
       )}
       {menuOpen && (
-        <MenuSheet title={common.more} items={safety.items} onClose={() => setMenuOpen(false)} />
+        <MenuSheet title={common.more} items={items} onClose={() => setMenuOpen(false)} />
       )}
       {safety.sheet}
     </>
