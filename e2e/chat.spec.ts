@@ -1,6 +1,7 @@
 import type { Page, WebSocketRoute } from '@playwright/test';
 import { HOUR } from '@core/time';
 import { newChat, say } from '@testing/chat';
+import { newListing } from '@testing/listings';
 import type { TestSite } from '@testing/testSite';
 import { expect, test } from './fixtures';
 
@@ -35,6 +36,39 @@ async function lineOf(page: Page) {
   await expect.poll(() => line.sockets.length).toBe(1);
   return line;
 }
+
+test('Acceptance check 9: Listing chat', async ({ server, openApp }) => {
+  const seller = await server.newPlayer({ nickname: 'Seller' });
+  const buyer = await server.newPlayer({ nickname: 'Buyer' });
+  const listing = await newListing(server, seller, { title: 'Size 7 game ball' });
+  const sellerPage = await openApp(seller, '/chat');
+  const buyerPage = await openApp(buyer, `/listing/${listing.id}`);
+
+  await buyerPage.getByRole('button', { name: 'Chat with seller' }).click();
+  await send(buyerPage, 'Still available?');
+
+  await sellerPage
+    .getByRole('button', { name: /^Buyer, 1 unread, Size 7 game ball, Still available\?/ })
+    .click();
+  await expect(bubbleOf(sellerPage, 'Buyer: Still available?')).toBeVisible();
+  await sellerPage.getByRole('button', { name: /^Size 7 game ball Listing/ }).click();
+  await expect(sellerPage).toHaveURL(`/listing/${listing.id}`);
+});
+
+test('a player messages a game’s host, and the chat shows the game', async ({
+  server,
+  openApp,
+}) => {
+  const [host, player] = [await server.newPlayer(), await server.newPlayer()];
+  const game = await server.newGame(host);
+  const page = await openApp(player, `/game/${game.id}`);
+  await page.getByRole('button', { name: 'Message host' }).click();
+  await expect(page.getByRole('button', { name: /^Evening run Game/ })).toBeVisible();
+  await send(page, 'Is there parking?');
+  await expect
+    .poll(async () => (await server.must(host, 'GET /conversations')).items)
+    .toMatchObject([{ subjectType: 'game', subjectId: game.id, unreadCount: 1 }]);
+});
 
 test('two players talk live, with unread counts and the tab badge', async ({ server, openApp }) => {
   const { ann, bo, path } = await chatOfTwo(server);
@@ -199,7 +233,10 @@ test('a refused message says why and is kept; one that is too long is not sent',
   await expect(page.getByText('No messages yet')).toBeVisible();
 });
 
-test('a message can be reported from its bubble, and blocking its sender ends the chat', async ({ server, openApp }) => {
+test('a message can be reported from its bubble, and blocking its sender ends the chat', async ({
+  server,
+  openApp,
+}) => {
   const { ann, bo, id } = await chatOfTwo(server);
   const rude = await say(server, bo, id, 'Stay home');
   const page = await openApp(ann, '/chat');

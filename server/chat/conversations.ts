@@ -8,7 +8,12 @@ import { id, instant } from '@core/fields';
 import type { Page } from '@core/paging';
 import { Refusal } from '@core/refusal';
 import { readCursor, toPage } from '../platform/cursors';
-import { blockedEitherWay, isoTime, visibleTo } from '../platform/database/fragments';
+import {
+  blockedEitherWay,
+  isoTime,
+  visibleTo,
+  visibleToColumn,
+} from '../platform/database/fragments';
 import type { Db, Tx } from '../platform/database/types';
 import { found } from '../platform/http/api';
 import { conversationShows, messageJson } from './chatSql';
@@ -26,7 +31,8 @@ const position = yup.object({ at: instant().required(), id: id().required() });
 
 const subjectJson = sql`case conversations.subject_type
   when 'game' then (select json_build_object('title', title, 'startAt', ${isoTime('start_at')})
-    from games where games.id = conversations.subject_id and not hidden)
+    from games where games.id = conversations.subject_id and not games.hidden
+      and ${visibleToColumn('mine.user_id', 'games.host_id')})
   when 'listing' then (select json_build_object('title', title, 'priceKrw', price_krw, 'state', state)
     from listings where listings.id = conversations.subject_id and state <> 'hidden')
   end`;

@@ -32,6 +32,7 @@ async function lockForSending(tx: Tx, drafts: Draft[]): Promise<Map<number, Send
   const { rows } = await sql<Sender>`
     select asked.place, mine.other_id, conversations.last_seq,
       case when sender.status <> 'active' then 'suspended'
+        when sender.hidden then 'forbidden'
         when ${blockedEitherWay(sql`mine.user_id`, sql`mine.other_id`)} then 'blocked'
         when not ${conversationShows} then 'not_found' end as refusal
     from ${asked} asked

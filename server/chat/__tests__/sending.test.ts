@@ -111,6 +111,17 @@ describe('sending', async () => {
     expect((await boSocket.next('badge.count')).messages).toBe(0);
   });
 
+  it('delivers nothing from a player whom a moderator has hidden', async () => {
+    const { ann, annSocket } = await talk(server, origin);
+    await server.site.db
+      .updateTable('users')
+      .set({ hidden: true })
+      .where('id', '=', ann.id)
+      .execute();
+    annSocket.say('Still here');
+    expect((await annSocket.next('error')).code).toBe('forbidden');
+  });
+
   it('refuses an outsider, and a flood', async () => {
     const { annSocket, connect } = await talk(server, origin);
     const outsider = await connect(await server.newPlayer());
