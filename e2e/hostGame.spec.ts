@@ -3,7 +3,7 @@ import { expect, test } from './fixtures';
 import { answer, button, dayInSeoul, heading, inTwoDaysAt, shownText } from './gameHelpers';
 
 async function pickCourt(page, name) {
-  await page.getByRole('textbox', { name: 'Search courts' }).fill(name);
+  await page.getByLabel('Search courts').fill(name);
   await button(page, new RegExp(`^${name}`))
     .first()
     .click();

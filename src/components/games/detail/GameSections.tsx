@@ -49,7 +49,6 @@ export function AboveRoster({ game, now }: SectionsProps): ReactElement {
             small
             grow
             ink="blue"
-            icon="repeat"
             label={words.runItBack}
             onPress={() => router.push(`/game/new?from=${game.id}`)}
           />
@@ -58,7 +57,6 @@ export function AboveRoster({ game, now }: SectionsProps): ReactElement {
               small
               grow
               ink="blue"
-              icon="pencil"
               label={words.writeReview}
               onPress={() => router.push(`/post/new?tab=review&gameId=${game.id}`)}
             />
