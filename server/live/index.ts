@@ -22,6 +22,8 @@ import { startRelay } from './relay';
 
 export const MAX_FRAME_BYTES = 128 * 1024;
 export const HEARTBEAT = 30 * SECOND;
+/** Pinging thousands of sockets at once would hold up their messages. */
+const HEARTBEAT_SLOTS = 100;
 /** A client that ignores the closing handshake holds up a shutdown for this long. */
 const CLOSE_PATIENCE = 2 * SECOND;
 const SOCKET_OPTIONS = { maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_PATIENCE };
@@ -42,11 +44,22 @@ export const live: Area = {
     const relay = startRelay(site, peers);
     const hub = { site, peers, post: openMailroom(site) };
     const inboxes = new Set<Batcher<string>>();
-    const heartbeat = setInterval(() => relay.heartbeat(), HEARTBEAT).unref();
+    let beats = 0;
+    const beat = (): void => relay.heartbeat(beats++ % HEARTBEAT_SLOTS);
+    const heartbeat = setInterval(beat, HEARTBEAT / HEARTBEAT_SLOTS).unref();
 
     const accept = (socket: WebSocket, request: FastifyRequest, language: Language): void => {
       const { id: userId, sessionId } = request.viewer;
-      const peer: Peer = { socket, userId, sessionId, language, gameId: null, answeredPing: true };
+      const slot = Math.floor(Math.random() * HEARTBEAT_SLOTS);
+      const peer: Peer = {
+        socket,
+        userId,
+        sessionId,
+        language,
+        slot,
+        gameId: null,
+        answeredPing: true,
+      };
       // One frame at a time keeps a sender's order, and pausing keeps a flood in the sender's buffers.
       const inbox = new Batcher<string>(async (frames) => {
         inboxes.add(inbox);

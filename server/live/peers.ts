@@ -13,6 +13,8 @@ export interface Peer extends Claims {
   socket: WebSocket;
   language: Language;
   gameId: string | null;
+  /** Its turn within each heartbeat. */
+  slot: number;
   answeredPing: boolean;
 }
 

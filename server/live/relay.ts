@@ -11,8 +11,8 @@ type MessageEvent = Extract<SiteEvent, { type: 'message' }>;
 export interface Relay {
   /** Sends a new socket its badges. */
   welcome(peer: Peer): void;
-  /** Drops the sockets that did not answer the last ping, and pings the rest. */
-  heartbeat(): void;
+  /** Drops the sockets of this slot that did not answer the last ping, and pings the rest. */
+  heartbeat(slot: number): void;
   stop(): Promise<void>;
 }
 
@@ -107,8 +107,9 @@ export function startRelay(site: Site, peers: Peers): Relay {
       signIns.add(peer);
       badges.add(peer.userId);
     },
-    heartbeat() {
+    heartbeat(slot) {
       for (const peer of peers.all) {
+        if (peer.slot !== slot) continue;
         if (!peer.answeredPing) {
           peers.drop(peer);
           continue;
