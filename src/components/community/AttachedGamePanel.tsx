@@ -45,7 +45,7 @@ export function AttachedGamePanel({
       onPress={() => router.push(gamePage(game.id))}
       style={[panelStyle, styles.panel, upcoming && styles.upcoming]}
     >
-      <Icon name={played ? 'check' : 'calendar'} color={ink} size={20} />
+      {played && <Icon name="check" color={ink} size={20} />}
       <Column grow spacing="none">
         <Text variant="label" color={ink}>
           {played ? words.played : upcoming ? start : `${start} · ${ending}`}
