@@ -204,6 +204,7 @@ test('a link finds a comment on a later page, and a syllable being composed is s
 
   await button(row(page, '안녕하세요'), 'Comment options').click();
   await button(page, 'Edit').click();
+  await expect(box(page, 'Add a comment')).toHaveValue('안녕하세요');
   await box(page, 'Add a comment').fill('반가워요');
   await button(page, 'Save').click();
   await expect(row(page, '반가워요')).toContainText('Edited');

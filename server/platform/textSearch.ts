@@ -7,8 +7,9 @@ import type { RawBuilder } from 'kysely';
 import { searchTermsOf } from '@core/search';
 import { foldText } from '@core/text';
 
-/** A word in one row out of twenty fills a page from these alone. */
-const ROWS_READ_IN_ORDER = 400;
+/** Two matches in the sample suggest one row in 200, and then the deeper read fills a page of 20. */
+const SAMPLE = { rows: 400, matches: 2 };
+const ROWS_READ_IN_ORDER = 4000;
 
 export function searchTextOf(...parts: string[]): string {
   return foldText(parts.join('\n'));
@@ -19,25 +20,27 @@ interface Search {
   query: string;
   limit: number;
   /** The list without the search: a SELECT from `source` with its ORDER BY, no LIMIT, and `search_text` among its columns. */
-  list(source: RawBuilder<unknown>): RawBuilder<unknown>;
+  list(source: RawBuilder<unknown>, fromIndex: boolean): RawBuilder<unknown>;
 }
 
 /**
  * A SELECT of the first rows of `list` that match. The index is slow for a common word, since it
- * finds every match, and reading in order is slow for a rare one. So the top of the list is read
- * first, and the index is asked only if that did not fill the page.
+ * finds every match, and reading in order is slow for a rare one. So a word that shows near the top of
+ * the list is read in order, and the index is asked if it does not, or if that did not fill the page.
  */
 export function firstMatches({ table, query, limit, list }: Search): RawBuilder<unknown> {
   const terms = searchTermsOf(query);
   const patterns = terms.map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`);
   const matches = sql`search_text like all(${patterns}::text[])`;
   const name = sql.id(table);
-  // "offset 0" keeps the planner from trading this index for the list's own.
+  // Here and below, "offset 0" keeps the planner from trading this index for the list's own.
   const indexed = sql`(select * from ${name}
     where text_grams(search_text) @> (select text_grams(${terms.join(' ')})) and ${matches} offset 0) as ${name}`;
-  return sql`with near as materialized (
-      select * from (${list(name)} limit ${sql.lit(ROWS_READ_IN_ORDER)}) top where ${matches} limit ${limit})
+  const matchesInTop = (rows: number): RawBuilder<unknown> =>
+    sql`select * from (${list(name, false)} limit ${sql.lit(rows)}) top where ${matches}`;
+  const isCommon = sql`exists (${matchesInTop(SAMPLE.rows)} offset ${sql.lit(SAMPLE.matches - 1)})`;
+  return sql`with near as materialized (${matchesInTop(ROWS_READ_IN_ORDER)} and ${isCommon} limit ${limit})
     select * from near where (select count(*) from near) = ${limit}
     union all
-    select * from (${list(indexed)} limit ${limit}) far where (select count(*) from near) < ${limit}`;
+    (select * from (${list(indexed, true)} offset 0) far where (select count(*) from near) < ${limit} limit ${limit})`;
 }

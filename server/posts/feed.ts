@@ -18,7 +18,7 @@ type Sql = RawBuilder<unknown>;
 
 interface Order {
   /** The posts of `source` that come after the cursor, in order, each with its `sort_key`. */
-  list(source: Sql): Sql;
+  list(source: Sql, narrowed: boolean): Sql;
   /** The cursor's content, for the row named `posts`. */
   position: Sql;
 }
@@ -50,7 +50,7 @@ function byTime(time: Sql, tieBreak: Sql, join: Sql, where: Sql, cursor?: string
   };
 }
 
-function byRank(now: Date, where: Sql, cursor?: string): Order {
+function byRank(now: Date, where: Sql, { cursor, authorId, courtId }: PostSearch): Order {
   const after = readCursor(cursor, rankPosition);
   if (after && now.getTime() - after.pinnedAt > RANKING_PINNED_FOR)
     throw Refusal.ofFields({ cursor: RANKING_EXPIRED });
@@ -59,9 +59,16 @@ function byRank(now: Date, where: Sql, cursor?: string): Order {
     ? sql`ranks.since_version <= ${version} and (ranks.until_version is null or ranks.until_version > ${version})
         and (ranks.score, ranks.post_id) < (${after.score}::bigint, ${after.id}::uuid)`
     : sql`ranks.until_version is null`;
+  // A few posts are ranked by looking each up. Otherwise the ranking leads, and is read only as far as needed.
+  const ranked = (source: Sql, narrowed: boolean): Sql =>
+    narrowed || authorId || courtId
+      ? sql`${source} join post_ranks ranks on ranks.post_id = posts.id`
+      : sql`post_ranks ranks, lateral (select * from ${source} where id = ranks.post_id offset 0) posts`;
   return {
-    list: (source) => sql`select posts.*, ranks.score as sort_key
-      from ${source} join post_ranks ranks on ranks.post_id = posts.id
+    list: (
+      source,
+      narrowed,
+    ) => sql`select posts.*, ranks.score as sort_key from ${ranked(source, narrowed)}
       where ${where} and ${inRanking} order by ranks.score desc, ranks.post_id desc`,
     position: sql`json_build_object('score', posts.sort_key, 'id', posts.id,
       'version', ${version}, 'pinnedAt', ${after?.pinnedAt ?? now.getTime()}::bigint)`,
@@ -73,7 +80,7 @@ function pageJson(reader: Reader, { list, position }: Order, limit: number, quer
   // With a constant bound the planner keeps one plan, where a parameter alone has it plan every call.
   const rows = query
     ? firstMatches({ table: 'posts', query, limit: limit + 1, list })
-    : sql`select * from (${list(sql`posts`)} limit ${sql.lit(MAX_PAGE_SIZE + 1)}) bounded limit ${limit + 1}`;
+    : sql`select * from (${list(sql`posts`, false)} limit ${sql.lit(MAX_PAGE_SIZE + 1)}) bounded limit ${limit + 1}`;
   return sql`select ${sqlPageJson(postJson(reader, query ? 'whole' : 'excerpt'), position, limit)}
     from (select *, row_number() over () as place from (${rows}) listed) posts`;
 }
@@ -91,7 +98,7 @@ export function feedJson(reader: Reader, search: PostSearch): Sql {
   ]);
   const order =
     sort === 'popular'
-      ? byRank(reader.now, where, cursor)
+      ? byRank(reader.now, where, search)
       : byTime(sql`posts.created_at`, sql`posts.id`, sql``, where, cursor);
   return pageJson(reader, order, limit, q);
 }
