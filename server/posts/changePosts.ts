@@ -51,9 +51,14 @@ function contentOf({
   return { tab, attribute: (tab === 'tip' && attribute) || null, title, body, images, gameId };
 }
 
-function derivedFrom({ title, body }: Content): Pick<PostRow, 'excerpt' | 'searchText'> {
+function derivedFrom(content: Content): Pick<PostRow, 'listedContent' | 'searchText'> {
+  const { tab, attribute, title, body, images } = content;
   const excerpt = shortenText(body, EXCERPT_LENGTH);
-  return { excerpt: excerpt === body ? null : excerpt, searchText: searchTextOf(title, body) };
+  const listed = { tab, attribute, title, body: excerpt, shortened: excerpt !== body, images };
+  return {
+    listedContent: JSON.stringify(listed).slice(1, -1),
+    searchText: searchTextOf(title, body),
+  };
 }
 
 async function courtOf(tx: Tx, gameId: string | null): Promise<string | null> {

@@ -23,29 +23,32 @@ export function attachedGameJson({ viewerId, now }: Reader): RawBuilder<Attached
     'joinedCount', games.joined_count, 'courtName', (select name from courts where courts.id = games.court_id)) end`;
 }
 
-export function postJson(reader: Reader, body: 'whole' | 'excerpt'): RawBuilder<Post> {
+const CONTENT = {
+  excerpt: sql`posts.listed_content`,
+  whole: sql`btrim(json_build_object('tab', posts.tab, 'attribute', posts.attribute, 'title', posts.title,
+    'body', posts.body, 'shortened', false, 'images', posts.images)::text, '{}')`,
+};
+
+/** A Post as JSON text. Joining text is a good deal faster than `row_to_json`, and every piece is already JSON. */
+export function postJson(reader: Reader, body: keyof typeof CONTENT): RawBuilder<string> {
   const { viewerId, now } = reader;
-  const text =
-    body === 'whole'
-      ? sql`posts.body, false as shortened`
-      : sql`coalesce(posts.excerpt, posts.body) as body, posts.excerpt is not null as shortened`;
-  const markedIn = (table: string): RawBuilder<boolean> =>
-    sql`coalesce((select true from ${sql.id(table)} where user_id = ${viewerId}::uuid and post_id = posts.id), false)`;
-  return sql`(select row_to_json(post) from (select
-    posts.id, posts.tab, posts.attribute, posts.title, ${text}, posts.images,
-    posts.like_count as "likeCount", posts.comment_count as "commentCount",
-    ${markedIn('likes')} as "likedByMe", ${markedIn('saved_posts')} as "savedByMe",
-    (select mini from cards where cards.user_id = posts.author_id) as author,
-    case when posts.game_id is not null
-      then (select ${attachedGameJson(reader)} from games where games.id = posts.game_id) end as game,
-    posts.game_id is not null and posts.tab = 'review' and coalesce((
-      select ${statusSql(now)} = 'finished' from games join entries on entries.game_id = games.id
-      where games.id = posts.game_id and entries.user_id = posts.author_id
-        and entries.state in ('host', 'approved')), false) as "playedInGame",
-    posts.hidden, posts.edited_at is not null as edited, ${isoTime('posts.created_at')} as "createdAt") post)`;
+  const markedIn = (table: string): RawBuilder<string> =>
+    sql`coalesce((select 'true' from ${sql.id(table)} where user_id = ${viewerId}::uuid and post_id = posts.id), 'false')`;
+  const game = sql`(select ${attachedGameJson(reader)}::text from games where games.id = posts.game_id)`;
+  const played = sql`exists (select from games join entries on entries.game_id = games.id
+    where games.id = posts.game_id and ${statusSql(now)} = 'finished'
+      and entries.user_id = posts.author_id and entries.state in ('host', 'approved') offset 0)`;
+  return sql`concat('{"id":"', posts.id, '",', ${CONTENT[body]},
+    ',"likeCount":', posts.like_count, ',"commentCount":', posts.comment_count,
+    ',"likedByMe":', ${markedIn('likes')}, ',"savedByMe":', ${markedIn('saved_posts')},
+    ',"author":', coalesce((select mini from cards where cards.user_id = posts.author_id), 'null'),
+    ',"game":', coalesce(case when posts.game_id is not null then ${game} end, 'null'),
+    ',"playedInGame":', (posts.game_id is not null and posts.tab = 'review' and ${played})::text,
+    ',"hidden":', posts.hidden::text, ',"edited":', (posts.edited_at is not null)::text,
+    ',"createdAt":"', ${isoTime('posts.created_at')}, '"}')`;
 }
 
 export function selectPost(reader: Reader, id: string): RawBuilder<{ post: Post }> {
-  return sql`select ${postJson(reader, 'whole')} as post from posts
+  return sql`select ${postJson(reader, 'whole')}::json as post from posts
     where posts.id = ${id} and ${openableBy(reader.viewerId)}`;
 }

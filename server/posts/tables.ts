@@ -18,7 +18,7 @@ declare module '../platform/database/types' {
       editedAt: Date | null;
       title: string;
       images: string[];
-      excerpt: string | null;
+      listedContent: string;
       body: string;
       searchText: string;
     };

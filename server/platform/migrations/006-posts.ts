@@ -22,8 +22,8 @@ create table posts (
   edited_at timestamptz,
   title text not null,
   images text[] not null check (cardinality(images) <= 4),
-  -- What lists show of a long body.
-  excerpt text,
+  -- The content as lists show it, as members of a JSON object, so that a page passes it through untouched.
+  listed_content text not null,
   body text not null,
   search_text text not null
 ) with (fillfactor = 90);
