@@ -4,8 +4,8 @@ import * as yup from 'yup';
 import { id, instant } from '@core/fields';
 import type { ListingSearch } from '@core/market/schemas';
 import type { Listing } from '@core/market/types';
-import type { Page } from '@core/paging';
-import { readCursor, toPage } from '../platform/cursors';
+import { MAX_PAGE_SIZE } from '@core/paging';
+import { readCursor, sqlPageJson } from '../platform/cursors';
 import { isoTime, visibleTo } from '../platform/database/fragments';
 import type { Db } from '../platform/database/types';
 import { firstMatches } from '../platform/textSearch';
@@ -13,43 +13,27 @@ import { firstMatches } from '../platform/textSearch';
 type Paging = Pick<ListingSearch, 'cursor' | 'limit'>;
 type Sql = RawBuilder<unknown>;
 
-const position = yup.object({ createdAt: instant().required(), id: id().required() });
+const LISTING_JSON = sql`(select row_to_json(listing) from (
+  select id, seller_id as "sellerId", (select mini from cards where user_id = seller_id) as seller,
+    title, category, price_krw as "priceKrw", condition, size, area_text as "areaText", photos,
+    description, state, ${isoTime('created_at')} as "createdAt") listing)`;
 
-async function newestWhere(
-  db: Db,
-  conditions: Sql[],
-  limit: number,
-  query?: string,
-): Promise<Listing[]> {
-  const newestFirst = sql`order by listings.created_at desc, id desc`;
-  const list = (source: Sql): Sql =>
-    sql`select * from ${source} where ${sql.join(conditions, sql` and `)} ${newestFirst}`;
-  const chosen = query
-    ? firstMatches({ table: 'listings', query, limit, list })
-    : sql`${list(sql`listings`)} limit ${limit}`;
-  const { rows } = await sql<Listing>`
-    select id, seller_id, (select mini from cards where user_id = seller_id) as seller, title, category,
-      price_krw, condition, size, area_text, photos, description, state, ${isoTime('created_at')} as created_at
-    from (${chosen}) as listings ${newestFirst}`.execute(db);
-  return rows;
-}
+const POSITION_JSON = sql`json_build_object('createdAt', ${isoTime('created_at')}, 'id', id)`;
+const positionSchema = yup.object({ createdAt: instant().required(), id: id().required() });
 
-async function pageWhere(
-  db: Db,
-  conditions: Sql[],
-  { cursor, limit }: Paging,
-  query?: string,
-): Promise<Page<Listing>> {
-  const after = readCursor(cursor, position);
+function pageJson(where: Sql, { cursor, limit }: Paging, query?: string): Sql {
+  const after = readCursor(cursor, positionSchema);
   const older = after
-    ? [sql`(created_at, id) < (${new Date(after.createdAt)}, ${after.id}::uuid)`]
-    : [];
-  return toPage(
-    await newestWhere(db, [...conditions, ...older], limit + 1, query),
-    limit,
-    (last) => ({ createdAt: last.createdAt, id: last.id }),
-    (listing) => listing,
-  );
+    ? sql`(created_at, id) < (${new Date(after.createdAt)}, ${after.id}::uuid)`
+    : sql`true`;
+  const list = (source: Sql): Sql =>
+    sql`select * from ${source} where ${where} and ${older} order by created_at desc, id desc`;
+  // The constant bound lets the planner keep one plan for every page size.
+  const rows = query
+    ? firstMatches({ table: 'listings', query, limit: limit + 1, list })
+    : sql`select * from (${list(sql`listings`)} limit ${sql.lit(MAX_PAGE_SIZE + 1)}) bounded limit ${limit + 1}`;
+  return sql`select ${sqlPageJson(LISTING_JSON, POSITION_JSON, limit)}
+    from (select *, row_number() over () as place from (${rows}) listed) listings`;
 }
 
 export async function findListing(
@@ -57,26 +41,23 @@ export async function findListing(
   viewerId: string | null,
   listingId: string,
 ): Promise<Listing | undefined> {
-  const conditions = [
-    sql`id = ${listingId}`,
-    sql`(state <> 'hidden' or seller_id = ${viewerId})`,
-    visibleTo(viewerId, 'listings.seller_id'),
-  ];
-  return (await newestWhere(db, conditions, 1))[0];
+  const { rows } = await sql<{ listing: Listing }>`select ${LISTING_JSON} as listing from listings
+    where id = ${listingId} and (state <> 'hidden' or seller_id = ${viewerId})
+      and ${visibleTo(viewerId, 'listings.seller_id')}`.execute(db);
+  return rows[0]?.listing;
 }
 
-/** The market. Sold listings stay in it, marked, since they show what things go for. */
-export function searchListings(
-  db: Db,
+/** A page of the market. Sold listings stay in it, marked, since they show what things go for. */
+export function marketJson(
   viewerId: string | null,
   { category, q, ...paging }: ListingSearch,
-): Promise<Page<Listing>> {
-  const conditions = [sql`state <> 'hidden'`, visibleTo(viewerId, 'listings.seller_id')];
-  if (category) conditions.push(sql`category = ${category}`);
-  return pageWhere(db, conditions, paging, q);
+): Sql {
+  const inCategory = category ? sql`category = ${category}` : sql`true`;
+  const where = sql`state <> 'hidden' and ${inCategory} and ${visibleTo(viewerId, 'listings.seller_id')}`;
+  return pageJson(where, paging, q);
 }
 
-/** Hidden ones too. */
-export function listingsOfSeller(db: Db, sellerId: string, paging: Paging): Promise<Page<Listing>> {
-  return pageWhere(db, [sql`seller_id = ${sellerId}`], paging);
+/** A page of a seller's own listings, hidden ones too. */
+export function ownListingsJson(sellerId: string, paging: Paging): Sql {
+  return pageJson(sql`seller_id = ${sellerId}`, paging);
 }

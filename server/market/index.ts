@@ -4,22 +4,23 @@ import { pagingFields } from '@core/paging';
 import type { Area } from '../platform/area';
 import { found, idParams } from '../platform/http/api';
 import { createOnce } from '../platform/http/createOnce';
+import { sendJsonFromSql } from '../platform/http/jsonFromSql';
 import { createListing, deleteListing, editListing } from './changeListings';
-import { findListing, listingsOfSeller, searchListings } from './findListings';
+import { findListing, marketJson, ownListingsJson } from './findListings';
 import { describeListing } from './preview';
 
 export const market: Area = {
   routes(api, site) {
     api.get(
       '/listings',
-      { config: { access: 'guest' }, schema: { querystring: listingSearchSchema } },
-      ({ viewerId, query }) => searchListings(site.db, viewerId, query),
+      { config: { access: 'guest-in-sql' }, schema: { querystring: listingSearchSchema } },
+      ({ viewerId, query }, reply) => sendJsonFromSql(site, reply, marketJson(viewerId, query)),
     );
 
     api.get(
       '/me/listings',
       { schema: { querystring: yup.object(pagingFields) } },
-      ({ viewer, query }) => listingsOfSeller(site.db, viewer.id, query),
+      ({ viewer, query }, reply) => sendJsonFromSql(site, reply, ownListingsJson(viewer.id, query)),
     );
 
     api.get(
