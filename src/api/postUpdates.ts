@@ -51,6 +51,7 @@ export function restartList(source: PostSource): Promise<void> {
 export function useHasNewerPost(filters: PostFilters, top: Post | undefined): boolean {
   const { data: newestAt } = useQuery({
     ...polling(NEW_POSTS_EVERY),
+    initialDataUpdatedAt: () => queryClient.getQueryState(postListKey(filters))?.dataUpdatedAt,
     queryKey: newestKey(filters),
     queryFn: async ({ signal }) =>
       (await api.get<Page<Post>>('/posts', { ...filters, limit: 1 }, signal)).items[0]?.createdAt ??

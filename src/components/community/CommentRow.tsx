@@ -53,7 +53,7 @@ export function CommentRow({
           highlighted && styles.highlighted,
         ]}
       >
-        <Row spread spacing="none">
+        <Row spread spacing="none" style={styles.byline}>
           <AuthorChip player={author} caption={useWrittenWhen(comment)} />
           <MoreMenu
             label={words.menu}
@@ -83,7 +83,8 @@ export function CommentRow({
 const styles = StyleSheet.create({
   thread: { borderTopWidth: 1, borderColor: colors.line },
   gone: { paddingVertical: gap.md },
-  comment: { paddingTop: gap.sm, paddingLeft: gap.sm, marginHorizontal: -gap.sm },
+  byline: { marginRight: -gap.sm },
+  comment: { paddingTop: gap.sm, paddingHorizontal: gap.sm, marginHorizontal: -gap.sm },
   reply: {
     marginLeft: gap.sm,
     paddingLeft: gap.md,
