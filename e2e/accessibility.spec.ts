@@ -19,7 +19,7 @@ for (const who of ['player', 'guest']) {
     await seedDemo(server.site);
     const sample = await server.must(null, 'POST /auth/sample');
     const page = await openApp(who === 'player' ? sample : null);
-    for (const { name, path } of await everyPage((url) => server.must(sample, `GET ${url}`))) {
+    for (const { name, path } of await everyPage((route, body) => server.must(sample, route, body))) {
       await page.goto(path);
       expect.soft(await seriousProblems(page), name).toEqual([]);
     }

@@ -114,7 +114,7 @@ async function main(): Promise<void> {
   await server.listen();
   await seedDemo(server.site);
   const sample = await server.must(null, 'POST /auth/sample');
-  const pages = await everyPage((url) => server.must(sample, `GET ${url}`));
+  const pages = await everyPage((route, body) => server.must(sample, route, body));
   const browser = await chromium.launch(launchOptions);
   const chosen = process.argv.slice(2);
   for (const name of chosen.length > 0 ? chosen : Object.keys(SETTINGS))

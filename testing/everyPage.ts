@@ -8,19 +8,20 @@ export interface AppPage {
   path: string;
 }
 
-export async function everyPage(get: (url: string) => Promise<any>): Promise<AppPage[]> {
+export async function everyPage(call: (route: string, body?: object) => Promise<any>): Promise<AppPage[]> {
+  const get = (url: string): Promise<any> => call(`GET ${url}`);
   const firstOf = async (url: string, suits = (_item: any): boolean => true): Promise<string> =>
     (await get(url)).items.find(suits).id;
   const hosted = await firstOf('/me/games?when=hosting');
   const joined = await firstOf('/me/games', ({ myState }) => myState === 'approved');
-  const { id: myId } = await get('/me');
+  const ownPost = await call('POST /posts', { tab: 'free', title: '주말 아침 농구 하실 분', body: '토요일 아침에 가볍게 뛰어요.' });
   const { host } = await get(`/games/${joined}`);
   const values: Record<string, string> = {
     'game/[id]/edit': hosted,
     'game/[id]/rate': await firstOf('/me/games?when=past'),
     game: joined,
     player: host.id,
-    'post/[id]/edit': await firstOf(`/posts?authorId=${myId}`),
+    'post/[id]/edit': ownPost.id,
     post: await firstOf('/posts?sort=popular'),
     'listing/[id]/edit': await firstOf('/me/listings', ({ state }) => state === 'active'),
     listing: await firstOf('/listings'),
