@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import type { ActionSheetRef } from 'react-native-actions-sheet';
 import { handToastBack } from '@/api/toasts';
@@ -15,6 +15,8 @@ import { Text } from './Text';
 
 export default function SheetFrame({ title, onClose, children }: SheetProps): ReactElement {
   const words = useWords(commonStrings);
+  // Some of the screen always shows above a long sheet, as a way out.
+  const maxHeight = useWindowDimensions().height * 0.72;
   const sheet = useRef<ActionSheetRef>(null);
   const [closing, setClosing] = useState(false);
   useEffect(() => (closing ? sheet.current?.hide() : sheet.current?.show()), [closing]);
@@ -36,7 +38,7 @@ export default function SheetFrame({ title, onClose, children }: SheetProps): Re
         </Text>
         <IconButton icon="close" label={words.close} onPress={close} />
       </Row>
-      <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
         {typeof children === 'function' ? children(close) : children}
       </ScrollView>
     </ActionSheet>
@@ -46,7 +48,6 @@ export default function SheetFrame({ title, onClose, children }: SheetProps): Re
 const styles = StyleSheet.create({
   sheet: {
     maxWidth: COLUMN_WIDTH,
-    maxHeight: '90%',
     alignSelf: 'center',
     backgroundColor: colors.ground,
     borderTopLeftRadius: 0,

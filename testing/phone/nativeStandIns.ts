@@ -108,3 +108,5 @@ jest.mock('@bugsnag/expo', () => ({
   setUser: jest.fn(),
   notify: jest.fn(),
 }));
+// Android without a map key shows this in a web view, which Metro would have to serve.
+jest.mock('@/components/map/LeafletMap', () => ({ __esModule: true, default: 'WebView' }));

@@ -23,7 +23,8 @@ export default function LegalScreen(): ReactElement {
   if (!isPage(page)) return <Redirect href="/settings" />;
   return (
     <Screen scroll title={titles[page]}>
-      <Column spacing="xl">
+      {/* Focusable, so that a keyboard can scroll a page that has no controls. */}
+      <Column spacing="xl" tabIndex={0}>
         {PAGES[page].map(({ heading, points }) => (
           <Column key={heading.en}>
             <Text variant="heading" role="heading">
