@@ -2,6 +2,8 @@
 module.exports = {
   testTimeout: 240_000,
   maxWorkers: 2,
+  // The app's cache and socket keep timers for as long as the app runs.
+  forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,

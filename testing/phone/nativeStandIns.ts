@@ -110,3 +110,8 @@ jest.mock('@bugsnag/expo', () => ({
 }));
 // Android without a map key shows this in a web view, which Metro would have to serve.
 jest.mock('@/components/map/LeafletMap', () => ({ __esModule: true, default: 'WebView' }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: {},
+}));
