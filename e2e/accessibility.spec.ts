@@ -10,7 +10,9 @@ async function seriousProblems(page) {
   await expect(page.getByRole('main').getByRole('button').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.filter(({ impact }) => impact === 'serious' || impact === 'critical').map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }
 
 for (const who of ['player', 'guest']) {
@@ -19,7 +21,9 @@ for (const who of ['player', 'guest']) {
     await seedDemo(server.site);
     const sample = await server.must(null, 'POST /auth/sample');
     const page = await openApp(who === 'player' ? sample : null);
-    for (const { name, path } of await everyPage((route, body) => server.must(sample, route, body))) {
+    for (const { name, path } of await everyPage((route, body) =>
+      server.must(sample, route, body),
+    )) {
       await page.goto(path);
       expect.soft(await seriousProblems(page), name).toEqual([]);
     }
@@ -27,11 +31,19 @@ for (const who of ['player', 'guest']) {
 }
 
 test('the main job works by keyboard alone', async ({ server, openApp }) => {
-  await server.newGame(await server.newPlayer({ level: 'beginner' }), { title: 'Keyboard run', level: 'beginner' });
+  await server.newGame(await server.newPlayer({ level: 'beginner' }), {
+    title: 'Keyboard run',
+    level: 'beginner',
+  });
   const page = await openApp(null);
   const tabTo = async (control) => {
     await expect(control).toBeVisible();
-    for (let presses = 0; presses < 80 && !(await control.evaluate((element) => element === document.activeElement)); presses++) await page.keyboard.press('Tab');
+    for (
+      let presses = 0;
+      presses < 80 && !(await control.evaluate((element) => element === document.activeElement));
+      presses++
+    )
+      await page.keyboard.press('Tab');
     await expect(control).toBeFocused();
   };
   const use = async (role, name, key = 'Enter') => {

@@ -25,13 +25,19 @@ async function answerPermission(page: Page, permission: NotificationPermission) 
 }
 
 function setInFront(page: Page, inFront: boolean) {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
-  }, inFront ? 'visible' : 'hidden');
+  return page.evaluate(
+    (value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+    },
+    inFront ? 'visible' : 'hidden',
+  );
 }
 
-test('Permission case: with notifications denied, the in-app badge still works', async ({ server, openApp }) => {
+test('Permission case: with notifications denied, the in-app badge still works', async ({
+  server,
+  openApp,
+}) => {
   const [host, player] = [await server.newPlayer(), await server.newPlayer({ nickname: 'Bo' })];
   const game = await server.newGame(host, { autoApprove: false });
   const page = await openApp(host, '/chat');
@@ -53,7 +59,10 @@ test('Permission case: with notifications denied, the in-app badge still works',
   await expect(page.getByText(/Notifications are off for Courtmate/)).toBeVisible();
 });
 
-test('news is a toast while the app is in front, and the system’s notification while it is not', async ({ server, openApp }) => {
+test('news is a toast while the app is in front, and the system’s notification while it is not', async ({
+  server,
+  openApp,
+}) => {
   const [me, friend] = [await server.newPlayer(), await server.newPlayer({ nickname: 'Bo' })];
   const chatId = await newChat(server, friend, me);
   await say(server, friend, chatId, 'Earlier');
@@ -93,13 +102,17 @@ test('each notice opens the place that it is about', async ({ server, openApp })
   }
 });
 
-test('a topic that is turned off raises no toast and no bell, and stays off', async ({ server, openApp }) => {
+test('a topic that is turned off raises no toast and no bell, and stays off', async ({
+  server,
+  openApp,
+}) => {
   const [me, fan] = [await server.newPlayer(), await server.newPlayer({ nickname: 'Bo' })];
   const post = await newPost(server, me);
   const game = await server.newGame(me, { autoApprove: false });
   const chatId = await newChat(server, fan, me);
   const page = await openApp(me, '/settings');
-  for (const name of ['Community', 'Chat messages']) await page.getByRole('switch', { name }).click();
+  for (const name of ['Community', 'Chat messages'])
+    await page.getByRole('switch', { name }).click();
   await expect
     .poll(() => server.must(me, 'GET /me/notification-settings'))
     .toMatchObject({ community: false, messages: false, games: true });

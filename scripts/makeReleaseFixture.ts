@@ -15,7 +15,16 @@ async function main(): Promise<void> {
   await server.sweep();
   const { items: conversations } = await server.must(owner, 'GET /conversations');
   const paths = [
-    ...['', '/games', '/games?when=past', '/alerts', '/blocks', '/notifications', '/notification-settings', '/listings'].map((part) => `/me${part}`),
+    ...[
+      '',
+      '/games',
+      '/games?when=past',
+      '/alerts',
+      '/blocks',
+      '/notifications',
+      '/notification-settings',
+      '/listings',
+    ].map((part) => `/me${part}`),
     ...[owner, friend].map(({ id }) => `/players/${id}`),
     ...Object.values(games).map(({ id }) => `/games/${id}`),
     ...conversations.map(({ id }: { id: string }) => `/conversations/${id}/messages`),
@@ -33,7 +42,10 @@ async function main(): Promise<void> {
   const files = releaseFixture(version);
   fs.rmSync(files.backup, { force: true });
   await backUp(server.site, { file: files.backup }, console.log);
-  fs.writeFileSync(files.answers, `${JSON.stringify({ at: server.site.now(), email: owner.email, answers })}\n`);
+  fs.writeFileSync(
+    files.answers,
+    `${JSON.stringify({ at: server.site.now(), email: owner.email, answers })}\n`,
+  );
   await server.close();
 }
 

@@ -8,13 +8,19 @@ export interface AppPage {
   path: string;
 }
 
-export async function everyPage(call: (route: string, body?: object) => Promise<any>): Promise<AppPage[]> {
+export async function everyPage(
+  call: (route: string, body?: object) => Promise<any>,
+): Promise<AppPage[]> {
   const get = (url: string): Promise<any> => call(`GET ${url}`);
   const firstOf = async (url: string, suits = (_item: any): boolean => true): Promise<string> =>
     (await get(url)).items.find(suits).id;
   const hosted = await firstOf('/me/games?when=hosting');
   const joined = await firstOf('/me/games', ({ myState }) => myState === 'approved');
-  const ownPost = await call('POST /posts', { tab: 'free', title: '주말 아침 농구 하실 분', body: '토요일 아침에 가볍게 뛰어요.' });
+  const ownPost = await call('POST /posts', {
+    tab: 'free',
+    title: '주말 아침 농구 하실 분',
+    body: '토요일 아침에 가볍게 뛰어요.',
+  });
   const { host } = await get(`/games/${joined}`);
   const values: Record<string, string> = {
     'game/[id]/edit': hosted,

@@ -35,7 +35,10 @@ function meanOf(attributes: Attributes, names: readonly Attribute[]): number {
 }
 
 export function suggestPlaystyle(attributes: Attributes): Playstyle {
-  let best = { playstyle: 'all-round' as Playstyle, mean: meanOf(attributes, ATTRIBUTES) + CLEAR_LEAD };
+  let best = {
+    playstyle: 'all-round' as Playstyle,
+    mean: meanOf(attributes, ATTRIBUTES) + CLEAR_LEAD,
+  };
   for (const [playstyle, names] of STRENGTHS) {
     const mean = meanOf(attributes, names);
     if (mean > best.mean) best = { playstyle, mean };
@@ -44,5 +47,7 @@ export function suggestPlaystyle(attributes: Attributes): Playstyle {
 }
 
 export function weakestAttribute(attributes: Attributes): Attribute {
-  return ATTRIBUTES.reduce((weakest, name) => (attributes[name] < attributes[weakest] ? name : weakest));
+  return ATTRIBUTES.reduce((weakest, name) =>
+    attributes[name] < attributes[weakest] ? name : weakest,
+  );
 }

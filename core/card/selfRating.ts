@@ -8,7 +8,8 @@ export type Answers = Record<Question, number>;
 /** The best answers give 9: a 10 is for the player to claim. */
 export function attributesFromAnswers(answers: Answers): Attributes {
   const { experience, shooting, handling, running, defending } = answers;
-  const blend = (main: number, second: number): number => Math.round(1.6 + 1.9 * main + 0.5 * second);
+  const blend = (main: number, second: number): number =>
+    Math.round(1.6 + 1.9 * main + 0.5 * second);
   return {
     three: Math.round(1 + 2.3 * shooting + 0.3 * experience),
     mid: blend(shooting, experience),

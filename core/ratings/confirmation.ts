@@ -16,7 +16,10 @@ function levelVotes({ lower = 0, right = 0, higher = 0 }: Tally): 'too-few' | 'a
 }
 
 export function confirmationOf(tally: Tally): Confirmation {
-  const confirmed = (tally.people ?? 0) < QUORUM ? [] : ATTRIBUTES.filter((name) => (tally[name] ?? 0) >= LEAST_MENTIONS);
+  const confirmed =
+    (tally.people ?? 0) < QUORUM
+      ? []
+      : ATTRIBUTES.filter((name) => (tally[name] ?? 0) >= LEAST_MENTIONS);
   return {
     level: levelVotes(tally) === 'agree' ? (tally.right ?? 0) : 0,
     attributes: Object.fromEntries(confirmed.map((name) => [name, tally[name]])),

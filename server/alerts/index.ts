@@ -40,13 +40,10 @@ export const alerts: Area = {
   routes(api, site) {
     const config = { access: 'player' } as const;
 
-    api.get(
-      '/me/alerts',
-      async ({ viewer }): Promise<Page<Alert>> => ({
-        items: await alertsOf(site.db, viewer.id),
-        nextCursor: null,
-      }),
-    );
+    api.get('/me/alerts', async ({ viewer }): Promise<Page<Alert>> => ({
+      items: await alertsOf(site.db, viewer.id),
+      nextCursor: null,
+    }));
 
     api.post('/me/alerts', { config, schema: { body: alertSchema } }, ({ viewer, body }, reply) =>
       createOnce(site, reply, async (tx) => {
@@ -76,16 +73,20 @@ export const alerts: Area = {
         ),
     );
 
-    api.delete('/me/alerts/:id', { schema: { params: idParams } }, async ({ viewer, params }, reply) => {
-      found(
-        await site.db
-          .deleteFrom('alerts')
-          .where('id', '=', params.id)
-          .where('userId', '=', viewer.id)
-          .returning('id')
-          .executeTakeFirst(),
-      );
-      return reply.code(204).send();
-    });
+    api.delete(
+      '/me/alerts/:id',
+      { schema: { params: idParams } },
+      async ({ viewer, params }, reply) => {
+        found(
+          await site.db
+            .deleteFrom('alerts')
+            .where('id', '=', params.id)
+            .where('userId', '=', viewer.id)
+            .returning('id')
+            .executeTakeFirst(),
+        );
+        return reply.code(204).send();
+      },
+    );
   },
 };

@@ -44,7 +44,9 @@ async function holdGames(tx: Tx, now: Date, gameIds: string[]): Promise<HeldGame
     now,
     entries.map(({ userId }) => userId),
   );
-  const held = new Map(games.map((game): [string, HeldGame] => [game.id, { ...game, states: new Map() }]));
+  const held = new Map(
+    games.map((game): [string, HeldGame] => [game.id, { ...game, states: new Map() }]),
+  );
   for (const { gameId, userId, state } of entries) held.get(gameId)?.states.set(userId, state);
   return [...held.values()].sort((one, other) => +one.startAt - +other.startAt);
 }
@@ -112,9 +114,7 @@ export async function changeGames(
   const games = held.filter(({ id }) => gameIds.includes(id));
   await change(games);
   await recount(tx, gameIds);
-  const busyBefore = games.flatMap((game) =>
-    playersIn(game, holdsTime),
-  );
+  const busyBefore = games.flatMap((game) => playersIn(game, holdsTime));
   await moveLines(tx, now, gameIds, busyBefore);
 }
 

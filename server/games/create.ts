@@ -24,7 +24,12 @@ export async function requireCourt(tx: Tx, courtId: string): Promise<{ lat: numb
   return court;
 }
 
-async function rosterToInvite(tx: Tx, now: Date, hostId: string, pastId: string): Promise<string[]> {
+async function rosterToInvite(
+  tx: Tx,
+  now: Date,
+  hostId: string,
+  pastId: string,
+): Promise<string[]> {
   const entries = await tx
     .selectFrom('entries')
     .innerJoin('games', 'games.id', 'entries.gameId')
@@ -81,11 +86,21 @@ export async function createGame(
     try {
       await tx
         .insertInto('entries')
-        .values({ gameId, userId: hostId, state: 'host', startAt, busy: busyRange(game), createdAt: now })
+        .values({
+          gameId,
+          userId: hostId,
+          state: 'host',
+          startAt,
+          busy: busyRange(game),
+          createdAt: now,
+        })
         .execute();
     } catch (error) {
       if (!violates(error, 'entries_no_overlap')) throw error;
-      throw new Refusal('overlap', seriesWeek ? why.hostIsBusyInWeek(seriesWeek + 1) : why.HOST_IS_BUSY);
+      throw new Refusal(
+        'overlap',
+        seriesWeek ? why.hostIsBusyInWeek(seriesWeek + 1) : why.HOST_IS_BUSY,
+      );
     }
   }
 

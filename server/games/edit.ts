@@ -60,7 +60,8 @@ async function apply(action: Action, plan: Plan): Promise<void> {
   if (edited.capacity < game.joinedCount)
     throw new Refusal('full', why.rosterIsLarger(game.joinedCount));
 
-  const { courtId, title, level, durationMin, capacity, format, note, feeKrw, autoApprove } = edited;
+  const { courtId, title, level, durationMin, capacity, format, note, feeKrw, autoApprove } =
+    edited;
   const times = timeColumns(edited);
   await tx
     .updateTable('games')

@@ -45,7 +45,9 @@ async function laterDay(db: Db, search: Search): Promise<Suggestions['later']> {
   const { to } = search.query;
   if (!to) return null;
   const { rows } = await sql<{ startAt: Date | null }>`
-    select min(start_at) as start_at from ${gamesWith(search, { from: to, to: undefined }, 1)}`.execute(db);
+    select min(start_at) as start_at from ${gamesWith(search, { from: to, to: undefined }, 1)}`.execute(
+    db,
+  );
   const startAt = rows[0]?.startAt;
   if (!startAt) return null;
   const dayEnd = startAt.getTime() + DAY - ((startAt.getTime() - Date.parse(to)) % DAY);

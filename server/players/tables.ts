@@ -23,15 +23,15 @@ export interface StandingsTable {
   gamesFinished: Generated<number>;
   gamesHosted: Generated<number>;
   tags: JSONColumnType<Partial<TagCounts>, string | undefined>;
- recentTags: JSONColumnType<Partial<TagCounts>, string | undefined>;
- verdicts: JSONColumnType<Tally, string | undefined>;
+  recentTags: JSONColumnType<Partial<TagCounts>, string | undefined>;
+  verdicts: JSONColumnType<Tally, string | undefined>;
 }
 
 declare module '../platform/database/types' {
   interface Tables {
     cards: CardsTable;
     standings: StandingsTable;
- overallHistory: { userId: string; at: Date; overall: number };
- peerCounts: { level: Level; attribute: Attribute; value: number; players: number };
+    overallHistory: { userId: string; at: Date; overall: number };
+    peerCounts: { level: Level; attribute: Attribute; value: number; players: number };
   }
 }

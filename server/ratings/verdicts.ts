@@ -5,7 +5,9 @@ import type { Tx } from '../platform/database/types';
 
 /** Whoever changes what is said of a player holds this first. The order keeps raters from deadlocking. */
 export async function lockStandings(tx: Tx, userIds: string[]): Promise<void> {
-  await sql`select from standings where user_id = any(${userIds}::uuid[]) order by user_id for no key update`.execute(tx);
+  await sql`select from standings where user_id = any(${userIds}::uuid[]) order by user_id for no key update`.execute(
+    tx,
+  );
 }
 
 async function retally(tx: Tx, userIds: string[]): Promise<void> {
@@ -21,7 +23,11 @@ async function retally(tx: Tx, userIds: string[]): Promise<void> {
 }
 
 /** A question that the rater skipped this time keeps their earlier answer to it. */
-export async function recordVerdicts(tx: Tx, raterId: string, ratings: RatingInput[]): Promise<void> {
+export async function recordVerdicts(
+  tx: Tx,
+  raterId: string,
+  ratings: RatingInput[],
+): Promise<void> {
   const answers = ratings
     .filter(({ levelFelt, standouts }) => levelFelt || standouts?.length)
     .map(({ rateeId, levelFelt, standouts }) => ({
@@ -37,7 +43,10 @@ export async function recordVerdicts(tx: Tx, raterId: string, ratings: RatingInp
     on conflict (ratee_id, rater_id) do update set
       level_felt = coalesce(excluded.level_felt, earlier.level_felt),
       standouts = coalesce(nullif(excluded.standouts, '{}'), earlier.standouts)`.execute(tx);
-  await retally(tx, answers.map(({ ratee }) => ratee));
+  await retally(
+    tx,
+    answers.map(({ ratee }) => ratee),
+  );
 }
 
 /** A new level starts its confirmation afresh. What stood out still stands. */

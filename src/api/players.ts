@@ -30,7 +30,8 @@ export function useCardBack(id: string): UseQueryResult<CardBack> {
 export function useIsNicknameFree(nickname: string | undefined): boolean | undefined {
   return useQuery({
     queryKey: ['nickname', nickname],
-    queryFn: ({ signal }) => api.get<{ available: boolean }>('/me/nickname-check', { nickname }, signal),
+    queryFn: ({ signal }) =>
+      api.get<{ available: boolean }>('/me/nickname-check', { nickname }, signal),
     enabled: nickname !== undefined,
     gcTime: 0,
   }).data?.available;

@@ -38,7 +38,11 @@ export default function SheetFrame({ title, onClose, children }: SheetProps): Re
         </Text>
         <IconButton icon="close" label={words.close} onPress={close} />
       </Row>
-      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        style={{ maxHeight }}
+        contentContainerStyle={styles.body}
+        keyboardShouldPersistTaps="handled"
+      >
         {typeof children === 'function' ? children(close) : children}
       </ScrollView>
     </ActionSheet>

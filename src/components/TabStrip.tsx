@@ -37,6 +37,12 @@ export function TabStrip<Value>({
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row' },
-  tab: { flexGrow: 1, flexShrink: 1, paddingHorizontal: gap.xs, borderBottomWidth: STROKE, borderColor: colors.line },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: gap.xs,
+    borderBottomWidth: STROKE,
+    borderColor: colors.line,
+  },
   selected: { borderBottomWidth: 2 * STROKE, paddingTop: STROKE, borderColor: colors.gold },
 });

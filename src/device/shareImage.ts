@@ -6,5 +6,9 @@ import { captureRef } from 'react-native-view-shot';
 export async function shareImage(view: View, title: string): Promise<void> {
   const file = await captureRef(view, { format: 'png', result: 'tmpfile' });
   // iOS gives a bare path.
-  await shareAsync(file.startsWith('/') ? `file://${file}` : file, { mimeType: 'image/png', UTI: 'public.png', dialogTitle: title });
+  await shareAsync(file.startsWith('/') ? `file://${file}` : file, {
+    mimeType: 'image/png',
+    UTI: 'public.png',
+    dialogTitle: title,
+  });
 }

@@ -41,7 +41,7 @@ export const artColors = {
   ball: '#F0762B',
   seam: '#7A3210',
   backdrop: '#4B5085',
- castShadow: '#00000045',
+  castShadow: '#00000045',
 } as const;
 
 interface FrameColors {
@@ -56,8 +56,36 @@ interface FrameColors {
 
 /** Each frame has its own hour of the day. `metal` is also text, on the panel and on the top of its sky. */
 export const frameColors: Record<Frame, FrameColors> = {
-  bronze: { metal: '#F0A872', shadow: '#8A5230', sky: ['#23445C', '#356580', '#5590A0'], city: '#2C526B', lights: '#8FC3C9', floor: ['#3F8A6B', '#8CCBAA'] },
-  silver: { metal: '#D5DCEE', shadow: '#757E9C', sky: ['#43397A', '#7A4F8F', '#C9708A'], city: '#4E3C75', lights: '#FFC9A3', floor: ['#4A6FB5', '#9DB9EE'] },
-  gold: { metal: '#FFD54F', shadow: '#A8841A', sky: ['#2B2F66', '#3D4285', '#5A58A3'], city: '#272A5A', lights: '#FFD54F', floor: ['#BC7A38', '#EBB877'] },
-  diamond: { metal: '#8FF0FF', shadow: '#3A8FC4', sky: ['#1B1648', '#38237A', '#7034A8'], city: '#1E1650', lights: '#8FF0FF', floor: ['#27306E', '#FF8AD8'] },
+  bronze: {
+    metal: '#F0A872',
+    shadow: '#8A5230',
+    sky: ['#23445C', '#356580', '#5590A0'],
+    city: '#2C526B',
+    lights: '#8FC3C9',
+    floor: ['#3F8A6B', '#8CCBAA'],
+  },
+  silver: {
+    metal: '#D5DCEE',
+    shadow: '#757E9C',
+    sky: ['#43397A', '#7A4F8F', '#C9708A'],
+    city: '#4E3C75',
+    lights: '#FFC9A3',
+    floor: ['#4A6FB5', '#9DB9EE'],
+  },
+  gold: {
+    metal: '#FFD54F',
+    shadow: '#A8841A',
+    sky: ['#2B2F66', '#3D4285', '#5A58A3'],
+    city: '#272A5A',
+    lights: '#FFD54F',
+    floor: ['#BC7A38', '#EBB877'],
+  },
+  diamond: {
+    metal: '#8FF0FF',
+    shadow: '#3A8FC4',
+    sky: ['#1B1648', '#38237A', '#7034A8'],
+    city: '#1E1650',
+    lights: '#8FF0FF',
+    floor: ['#27306E', '#FF8AD8'],
+  },
 };

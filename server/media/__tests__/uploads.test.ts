@@ -92,7 +92,11 @@ test('a sender who hangs up, at any point, leaves no file open', async () => {
   for (const { length, waitMs } of cuts) {
     const request = http.request(`${origin}/uploads`, {
       method: 'POST',
-      headers: { ...headers, 'content-length': body.length + 1, authorization: `Bearer ${user.accessToken}` },
+      headers: {
+        ...headers,
+        'content-length': body.length + 1,
+        authorization: `Bearer ${user.accessToken}`,
+      },
     });
     request.write(body.subarray(0, length), () => setTimeout(() => request.destroy(), waitMs));
     await once(request, 'close').catch(() => 'hung up');

@@ -7,7 +7,11 @@ import type { IconName } from '../Icon';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 
-const ICONS: Record<BadgeKind, IconName> = { played: 'trophy', hosted: 'crown', onTime: 'alarmClock' };
+const ICONS: Record<BadgeKind, IconName> = {
+  played: 'trophy',
+  hosted: 'crown',
+  onTime: 'alarmClock',
+};
 
 interface BadgeProps {
   kind: BadgeKind;

@@ -21,11 +21,19 @@ import { Figures } from './Figures';
 import { OverallChart } from './OverallChart';
 
 /** The back of the card. It is at least as tall as the front, so that turning it moves nothing. */
-export function CardReverse({ player, minHeight }: { player: Player; minHeight: number }): ReactElement {
+export function CardReverse({
+  player,
+  minHeight,
+}: {
+  player: Player;
+  minHeight: number;
+}): ReactElement {
   const words = useWords(cardStrings);
   const back = useCardBack(player.id);
   const frame = frameOf(player.card.overall);
-  const goals = badgesOf(player).flatMap(({ kind, next }) => (next ? [<Badge key={kind} kind={kind} milestone={next} />] : []));
+  const goals = badgesOf(player).flatMap(({ kind, next }) =>
+    next ? [<Badge key={kind} kind={kind} milestone={next} />] : [],
+  );
   return (
     <CardFrame frame={frame} style={[styles.face, { minHeight: minHeight - gap.xs }]}>
       <Row>

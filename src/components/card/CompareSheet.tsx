@@ -17,7 +17,13 @@ import { Text } from '../Text';
 import { BlockBar, CARD_TEXT_SCALE } from './AttributeBars';
 import { Avatar } from './Avatar';
 
-export function CompareSheet({ player, onClose }: { player: Player; onClose(): void }): ReactElement {
+export function CompareSheet({
+  player,
+  onClose,
+}: {
+  player: Player;
+  onClose(): void;
+}): ReactElement {
   const words = useWords(profileStrings);
   const mine = usePlayer(useMe()?.id);
   return (
@@ -42,9 +48,18 @@ function FaceOff({ me, them }: { me: Player; them: Player }): ReactElement {
       </Row>
       {ATTRIBUTES.map((name) => {
         const [mine, theirs] = [me.card[name], them.card[name]];
-        const [myInk, theirInk] = [mine < theirs ? 'muted' : 'gold', theirs < mine ? 'muted' : 'blue'] as const;
+        const [myInk, theirInk] = [
+          mine < theirs ? 'muted' : 'gold',
+          theirs < mine ? 'muted' : 'blue',
+        ] as const;
         return (
-          <Row key={name} spacing="xs" accessible role="img" aria-label={`${names[name]}: ${words.me} ${mine}, ${them.nickname} ${theirs}`}>
+          <Row
+            key={name}
+            spacing="xs"
+            accessible
+            role="img"
+            aria-label={`${names[name]}: ${words.me} ${mine}, ${them.nickname} ${theirs}`}
+          >
             <Text variant="label" color={myInk} maxFontSizeMultiplier={1} style={styles.value}>
               {mine}
             </Text>

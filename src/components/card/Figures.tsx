@@ -16,9 +16,21 @@ export function Figures({ figures }: { figures: Figure[] }): ReactElement {
   return (
     <Row style={styles.row}>
       {figures.map(({ label, value, prefix }) => (
-        <Panel key={label} grow spacing="none" accessible role="group" aria-label={`${label} ${value}`} style={styles.tile}>
+        <Panel
+          key={label}
+          grow
+          spacing="none"
+          accessible
+          role="group"
+          aria-label={`${label} ${value}`}
+          style={styles.tile}
+        >
           <Text variant="title" center maxFontSizeMultiplier={1}>
-            {prefix ? <Text variant="heading" color="gold" maxFontSizeMultiplier={1}>{prefix}</Text> : null}
+            {prefix ? (
+              <Text variant="heading" color="gold" maxFontSizeMultiplier={1}>
+                {prefix}
+              </Text>
+            ) : null}
             {value}
           </Text>
           <Text variant="caption" color="muted" center maxFontSizeMultiplier={CARD_TEXT_SCALE}>

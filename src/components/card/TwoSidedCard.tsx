@@ -18,7 +18,13 @@ interface TwoSidedCardProps {
 }
 
 /** A tap turns it. Keyboards and screen readers use the button that the profile puts under it. */
-export function TwoSidedCard({ player, turns, onTurn, countFrom, ref }: TwoSidedCardProps): ReactElement {
+export function TwoSidedCard({
+  player,
+  turns,
+  onTurn,
+  countFrom,
+  ref,
+}: TwoSidedCardProps): ReactElement {
   const [frontHeight, setFrontHeight] = useState(0);
   const side =
     turns % 2 === 1 ? (

@@ -10,7 +10,12 @@ import { playerStrings } from '@/i18n/player';
 import { wordsOf } from '@/i18n/strings';
 
 /** `record` is what the player has earned; a card in the builder has none. */
-export function cardSentence(language: Language, nickname: string, card: Card, record?: Player): string {
+export function cardSentence(
+  language: Language,
+  nickname: string,
+  card: Card,
+  record?: Player,
+): string {
   const words = wordsOf(cardStrings, language);
   const skills = ATTRIBUTES.map((name) => {
     const vouchers = record?.confirmed.attributes[name];

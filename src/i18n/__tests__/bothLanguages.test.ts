@@ -18,12 +18,23 @@ function wordsIn(file, text) {
   const found = { pairs: [] as any[], bare: [] as string[] };
   const visit = (node) => {
     if (ts.isObjectLiteralExpression(node)) {
-      const [en, ko] = ['en', 'ko'].map((name) => node.properties.find((property) => property.name?.getText() === name));
-      if (en || ko) found.pairs.push({ file, en: en?.initializer ?? en, ko: ko?.initializer ?? ko });
+      const [en, ko] = ['en', 'ko'].map((name) =>
+        node.properties.find((property) => property.name?.getText() === name),
+      );
+      if (en || ko)
+        found.pairs.push({ file, en: en?.initializer ?? en, ko: ko?.initializer ?? ko });
     }
-    const isSpoken = ts.isJsxAttribute(node) && /label$|^(title|placeholder|hint|body|text)$/i.test(node.name.getText()) && node.initializer && ts.isStringLiteral(node.initializer);
+    const isSpoken =
+      ts.isJsxAttribute(node) &&
+      /label$|^(title|placeholder|hint|body|text)$/i.test(node.name.getText()) &&
+      node.initializer &&
+      ts.isStringLiteral(node.initializer);
     // Capitals alone are marks, such as OVR, which both languages share.
-    if ((ts.isJsxText(node) || isSpoken) && /[a-z]{3}|[가-힣]/.test((node.initializer ?? node).text)) found.bare.push(`${file}: ${node.getText().trim()}`);
+    if (
+      (ts.isJsxText(node) || isSpoken) &&
+      /[a-z]{3}|[가-힣]/.test((node.initializer ?? node).text)
+    )
+      found.bare.push(`${file}: ${node.getText().trim()}`);
     ts.forEachChild(node, visit);
   };
   visit(ts.createSourceFile(file, text, ts.ScriptTarget.Latest, true));
@@ -41,7 +52,9 @@ const words = sources.map((file) => wordsIn(file, fs.readFileSync(path.join(root
 it('every string is there in English and in Korean', () => {
   const pairs = words.flatMap((found) => found.pairs);
   expect(pairs.length).toBeGreaterThan(500);
-  expect(pairs.filter(isUntranslated).map(({ file, en, ko }) => `${file}: ${(en ?? ko).getText()}`)).toEqual([]);
+  expect(
+    pairs.filter(isUntranslated).map(({ file, en, ko }) => `${file}: ${(en ?? ko).getText()}`),
+  ).toEqual([]);
 });
 
 it('no screen shows words that are in one language only', () => {

@@ -24,7 +24,8 @@ function changeLook(changes: Partial<Look>): void {
 
 /** Skin tone and number are who the player is, so a shuffle leaves them. */
 function shuffleLook(): void {
-  const anyOf = <Option,>(options: readonly Option[]): Option => options[Math.floor(Math.random() * options.length)] as Option;
+  const anyOf = <Option,>(options: readonly Option[]): Option =>
+    options[Math.floor(Math.random() * options.length)] as Option;
   const jersey = anyOf(JERSEY_COLORS);
   changeLook({
     hair: anyOf(HAIR_STYLES),
@@ -43,7 +44,13 @@ export function LookFields(): ReactElement {
     <>
       <Button small ink="blue" icon="shuffle" label={words.shuffle} onPress={shuffleLook} />
       <Tiles part="skin" options={COMPLEXIONS} draw={(skin) => swatch(complexionColors[skin])} />
-      <Tiles part="hair" options={HAIR_STYLES} draw={(hair) => <Avatar player={{ look: { ...look, hair, accessory: 'none' }, photoUrl: null }} />} />
+      <Tiles
+        part="hair"
+        options={HAIR_STYLES}
+        draw={(hair) => (
+          <Avatar player={{ look: { ...look, hair, accessory: 'none' }, photoUrl: null }} />
+        )}
+      />
       <Tiles part="hairColor" options={HAIR_COLORS} draw={(color) => swatch(hairColors[color])} />
       <FieldFrame label={words.accessory}>
         <ChipChoice
@@ -70,7 +77,11 @@ interface TilesProps<Part extends keyof Look> {
   draw(option: Look[Part]): ReactElement;
 }
 
-function Tiles<Part extends Exclude<keyof Look, 'number'>>({ part, options, draw }: TilesProps<Part>): ReactElement {
+function Tiles<Part extends Exclude<keyof Look, 'number'>>({
+  part,
+  options,
+  draw,
+}: TilesProps<Part>): ReactElement {
   const label = useWords(builderStrings)[part];
   const names = useWords(lookNames);
   const chosen = useDraft(({ look }) => look[part]);

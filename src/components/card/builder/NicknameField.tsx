@@ -38,8 +38,10 @@ export function NicknameField({ value, error, onChangeText }: NicknameFieldProps
   const asked = paused === value && !checked.fields && checked.value.nickname !== saved;
   const free = useIsNicknameFree(asked ? checked.value.nickname : undefined);
   // One character is a name on its way, not a mistake.
-  const fault = paused === value && visibleLength(value.trim()) > 1 ? checked.fields?.nickname : undefined;
-  const shownError = error ?? (free === false ? refusalPhrase('nickname_taken') : fault)?.[language];
+  const fault =
+    paused === value && visibleLength(value.trim()) > 1 ? checked.fields?.nickname : undefined;
+  const shownError =
+    error ?? (free === false ? refusalPhrase('nickname_taken') : fault)?.[language];
   return (
     <Field
       label={words.nickname}

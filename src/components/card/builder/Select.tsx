@@ -6,7 +6,13 @@ import type { ChoiceProps } from '../../Chip';
 import { FieldFrame } from '../../forms/Field';
 
 /** The platform's own picker: a wheel on iOS, and a drop-down elsewhere. */
-export function Select<Value extends string>({ label, hint, options, value, onChange }: ChoiceProps<Value> & { hint?: string }): ReactElement {
+export function Select<Value extends string>({
+  label,
+  hint,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value> & { hint?: string }): ReactElement {
   return (
     <FieldFrame label={label} hint={hint}>
       <View style={styles.box}>
@@ -33,7 +39,9 @@ const styles = StyleSheet.create({
   picker: {
     color: colors.text,
     backgroundColor: colors.panel,
-    ...Platform.select({ web: { minHeight: TOUCH_SIZE, marginHorizontal: gap.sm, borderWidth: 0, fontSize: 16 } }),
+    ...Platform.select({
+      web: { minHeight: TOUCH_SIZE, marginHorizontal: gap.sm, borderWidth: 0, fontSize: 16 },
+    }),
   },
   wheel: { height: 120, fontSize: 17, color: colors.text },
 });

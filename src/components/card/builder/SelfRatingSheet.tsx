@@ -39,7 +39,12 @@ export function SelfRatingSheet({ onClose }: { onClose(): void }): ReactElement 
         question ? (
           <>
             <Row spacing="none">
-              <IconButton icon="arrowLeft" label={words.previous} disabled={answers.length === 0} onPress={() => setAnswers(answers.slice(0, -1))} />
+              <IconButton
+                icon="arrowLeft"
+                label={words.previous}
+                disabled={answers.length === 0}
+                onPress={() => setAnswers(answers.slice(0, -1))}
+              />
               <Text variant="label" color="muted">
                 {words.step(answers.length + 1, QUESTIONS.length)}
               </Text>
