@@ -21,7 +21,7 @@ import type { Site } from '../platform/site';
 import { createPost, deletePost, editPost } from './changePosts';
 import type { Act } from './changePosts';
 import { addComment, deleteComment, editComment, listComments } from './comments';
-import { feedJson, savedPostsJson } from './feed';
+import { savedPostsJson, sendFeed } from './feed';
 import { setLiked, setSaved } from './marks';
 import { attachedGameJson, selectPost } from './postSql';
 import type { Reader } from './postSql';
@@ -33,7 +33,7 @@ function readRoutes(api: Api, site: Site): void {
   const readerOf = ({ viewerId }: FastifyRequest): Reader => ({ viewerId, now: site.now() });
 
   api.get('/posts', { config, schema: { querystring: postSearchSchema } }, (request, reply) =>
-    sendJsonFromSql(site, reply, feedJson(readerOf(request), request.query)),
+    sendFeed(site, reply, request.query),
   );
 
   api.get(

@@ -34,16 +34,17 @@ export function postJson(reader: Reader, body: keyof typeof CONTENT): RawBuilder
   const { viewerId, now } = reader;
   const markedIn = (table: string): RawBuilder<string> =>
     sql`coalesce((select 'true' from ${sql.id(table)} where user_id = ${viewerId}::uuid and post_id = posts.id), 'false')`;
-  const game = sql`(select ${attachedGameJson(reader)}::text from games where games.id = posts.game_id)`;
-  const played = sql`exists (select from games join entries on entries.game_id = games.id
-    where games.id = posts.game_id and ${statusSql(now)} = 'finished'
-      and entries.user_id = posts.author_id and entries.state in ('host', 'approved') offset 0)`;
+  const played = sql`posts.tab = 'review' and ${statusSql(now)} = 'finished' and exists (select from entries
+    where entries.game_id = games.id and entries.user_id = posts.author_id and entries.state in ('host', 'approved') offset 0)`;
+  const game = sql`case when posts.game_id is null then ',"game":null,"playedInGame":false' else (
+    select concat(',"game":', coalesce(${attachedGameJson(reader)}, 'null'), ',"playedInGame":', (${played})::text)
+    from games where games.id = posts.game_id) end`;
   return sql`concat('{"id":"', posts.id, '",', ${CONTENT[body]},
     ',"likeCount":', posts.like_count, ',"commentCount":', posts.comment_count,
-    ',"likedByMe":', ${markedIn('likes')}, ',"savedByMe":', ${markedIn('saved_posts')},
+    ',"likedByMe":', case when posts.like_count = 0 then 'false' else ${markedIn('likes')} end,
+    ',"savedByMe":', ${markedIn('saved_posts')},
     ',"author":', coalesce((select mini from cards where cards.user_id = posts.author_id), 'null'),
-    ',"game":', coalesce(case when posts.game_id is not null then ${game} end, 'null'),
-    ',"playedInGame":', (posts.game_id is not null and posts.tab = 'review' and ${played})::text,
+    ${game},
     ',"hidden":', posts.hidden::text, ',"edited":', (posts.edited_at is not null)::text,
     ',"createdAt":"', ${isoTime('posts.created_at')}, '"}')`;
 }

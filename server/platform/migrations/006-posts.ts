@@ -27,7 +27,8 @@ create table posts (
   body text not null,
   search_text text not null
 ) with (fillfactor = 90);
-create index on posts (created_at, id);
+-- Only a list of all tabs states this condition. One tab's list would otherwise read past the other tabs' posts here.
+create index posts_of_all_tabs on posts (created_at, id) where tab in ('review', 'tip', 'free');
 create index on posts (tab, created_at, id);
 create index on posts (attribute, created_at, id) where attribute is not null;
 create index on posts (author_id, created_at, id);
