@@ -29,7 +29,7 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   extra: { hasAndroidMapKey: Boolean(androidMapKey) },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    'expo-router',
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 200, backgroundColor: GROUND },

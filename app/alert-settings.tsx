@@ -1,1 +1,3 @@
-export { default } from '@/screens/home/AlertsScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('AlertsScreen');

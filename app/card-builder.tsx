@@ -1,1 +1,3 @@
-export { default } from '@/screens/card/CardBuilderScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('CardBuilderScreen');

@@ -1,1 +1,3 @@
-export { default } from '@/screens/account/DeleteAccountScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('DeleteAccountScreen');

@@ -1,1 +1,3 @@
-export { default } from '@/screens/moderation/ReportsScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('ReportsScreen');

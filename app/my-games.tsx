@@ -1,1 +1,3 @@
-export { default } from '@/screens/games/MyGamesScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('MyGamesScreen');

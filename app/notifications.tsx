@@ -1,1 +1,3 @@
-export { default } from '@/screens/notifications/NotificationsScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('NotificationsScreen');

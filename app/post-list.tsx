@@ -1,1 +1,3 @@
-export { default } from '@/screens/community/PostListScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('PostListScreen');

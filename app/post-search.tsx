@@ -1,1 +1,3 @@
-export { default } from '@/screens/community/PostSearchScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('PostSearchScreen');

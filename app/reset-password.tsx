@@ -1,1 +1,3 @@
-export { default } from '@/screens/account/ResetPasswordScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('ResetPasswordScreen');

@@ -1,1 +1,3 @@
-export { default } from '@/screens/account/SignInScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('SignInScreen');

@@ -1,1 +1,3 @@
-export { default } from '@/screens/chat/ChatsScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('ChatsScreen');

@@ -1,1 +1,3 @@
-export { default } from '@/screens/market/MarketScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('MarketScreen');

@@ -1,1 +1,3 @@
-export { default } from '@/screens/card/MyCardScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('MyCardScreen');

@@ -1,1 +1,3 @@
-export { default } from '@/screens/chat/ConversationScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('ConversationScreen');

@@ -1,1 +1,3 @@
-export { default } from '@/screens/account/LegalScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('LegalScreen');

@@ -1,1 +1,3 @@
-export { default } from '@/screens/market/NewListingScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('NewListingScreen');

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { choice, exactText, id, text } from '../fields';
-import { pagingFields } from '../paging';
+import { pagingFields } from '../pagingFields';
 import { SUBJECT_TYPES } from './types';
 
 export const MAX_MESSAGE_LENGTH = 2000;

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { decimal, flag, latitude, longitude, text } from '../fields';
-import { pagingFields } from '../paging';
+import { pagingFields } from '../pagingFields';
 
 const COURT_NAME_LENGTH = { min: 1, max: 80 };
 const COURT_ADDRESS_LENGTH = 200;

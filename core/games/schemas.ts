@@ -11,7 +11,7 @@ import {
   text,
   wholeNumber,
 } from '../fields';
-import { pagingFields } from '../paging';
+import { pagingFields } from '../pagingFields';
 import { FORMATS, MY_GAMES_LISTS, RADII_KM, SERIES_SCOPES } from './types';
 
 export const DURATION_MIN = { least: 30, most: 240 } as const;

@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 import { choice, text, wholeNumber } from '../fields';
 import { photoList } from '../media/schemas';
-import { pagingFields } from '../paging';
+import { pagingFields } from '../pagingFields';
 import { MAX_SEARCH_LENGTH } from '../search';
 import { MAX_PRICE_KRW } from './price';
 import { CATEGORIES, CONDITIONS, SALE_STATES } from './types';

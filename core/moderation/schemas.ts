@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { choice, id, text } from '../fields';
-import { pagingFields } from '../paging';
+import { pagingFields } from '../pagingFields';
 import { REPORT_TARGETS } from './types';
 
 const MAX_REASON_LENGTH = 1000;

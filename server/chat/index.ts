@@ -1,7 +1,7 @@
 /** One-to-one conversations. Messages are sent over the WebSocket, and read here. */
 import * as yup from 'yup';
 import { conversationSchema, messagesQuerySchema, readMessagesSchema } from '@core/chat/schemas';
-import { pagingFields } from '@core/paging';
+import { pagingFields } from '@core/pagingFields';
 import type { Area } from '../platform/area';
 import { idParams } from '../platform/http/api';
 import { createOnce } from '../platform/http/createOnce';

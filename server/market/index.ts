@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { listingEditSchema, listingSchema, listingSearchSchema } from '@core/market/schemas';
-import { pagingFields } from '@core/paging';
+import { pagingFields } from '@core/pagingFields';
 import type { Area } from '../platform/area';
 import { found, idParams } from '../platform/http/api';
 import { createOnce } from '../platform/http/createOnce';

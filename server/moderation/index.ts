@@ -2,7 +2,7 @@ import * as yup from 'yup';
 import { id } from '@core/fields';
 import { reportListSchema, reportSchema } from '@core/moderation/schemas';
 import { DECISIONS } from '@core/moderation/types';
-import { pagingFields } from '@core/paging';
+import { pagingFields } from '@core/pagingFields';
 import type { Area } from '../platform/area';
 import { idParams } from '../platform/http/api';
 import { createOnce } from '../platform/http/createOnce';

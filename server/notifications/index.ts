@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { notificationSettingsSchema, readNoticesSchema } from '@core/notifications/schemas';
-import { pagingFields } from '@core/paging';
+import { pagingFields } from '@core/pagingFields';
 import type { Area } from '../platform/area';
 import { dropOldNotices, listNotices, markNoticesRead } from './inbox';
 import { changeSettings, readSettings } from './settings';

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import * as yup from 'yup';
-import { pagingFields } from '@core/paging';
+import { pagingFields } from '@core/pagingFields';
 import {
   attachedGamesSchema,
   commentEditSchema,

@@ -1,12 +1,11 @@
-import { Suspense, lazy, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
+import { showToast } from '@/api/toasts';
+import { commonStrings } from '@/i18n/common';
+import { useWords } from '@/i18n/strings';
+import { animationRuntime } from './lateModule';
 import { MenuRow } from './MenuRow';
 import type { MenuItem } from './MenuRow';
-
-// The sheet library brings the animation runtime, which the first screen does not need.
-const SheetFrame = lazy(async () => ({
-  default: (await import('./withAnimationRuntime')).SheetFrame,
-}));
 
 export interface SheetProps {
   title: string;
@@ -17,12 +16,13 @@ export interface SheetProps {
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet(props: SheetProps): ReactElement {
-  return (
-    <Suspense>
-      <SheetFrame {...props} />
-    </Suspense>
-  );
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { unreachable } = useWords(commonStrings);
+  const runtime = animationRuntime.useModule(() => {
+    showToast(unreachable, 'bad');
+    props.onClose();
+  });
+  return runtime ? <runtime.SheetFrame {...props} /> : null;
 }
 
 /** The chosen item runs after the sheet has gone: iOS cannot present anything while it is leaving. */

@@ -1,1 +1,3 @@
-export { default } from '@/screens/games/EditGameScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('EditGameScreen');

@@ -1,1 +1,3 @@
-export { default } from '@/screens/games/GameDetailScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('GameDetailScreen');

@@ -1,1 +1,3 @@
-export { default } from '@/screens/card/RatePlayersScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('RatePlayersScreen');

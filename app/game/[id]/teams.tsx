@@ -1,1 +1,3 @@
-export { default } from '@/screens/games/TeamsScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('TeamsScreen');

@@ -1,1 +1,3 @@
-export { default } from '@/screens/market/ListingScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('ListingScreen');

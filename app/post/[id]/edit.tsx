@@ -1,1 +1,3 @@
-export { default } from '@/screens/community/EditPostScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('EditPostScreen');

@@ -1,19 +1,29 @@
-/** The animation runtime is large, so it loads only for a card that is about to move. */
+/** The animation runtime is large and loads late. If a browser cannot fetch it, cards do without. */
 import { lazy } from 'react';
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentProps, ComponentType, ReactNode } from 'react';
 import type * as Motion from '../withAnimationRuntime';
+
+type TallyProps = ComponentProps<typeof Motion.Tally>;
 
 export const loadMotion = (): Promise<typeof Motion> => import('../withAnimationRuntime');
 
-export const Tally = lazy(async () => ({ default: (await loadMotion()).Tally }));
+export const Tally = lazy<ComponentType<TallyProps>>(() =>
+  loadMotion().then(
+    (motion) => ({ default: motion.Tally }),
+    () => ({ default: Uncounted }),
+  ),
+);
 
-/** An offline browser cannot fetch the motion, and the card then turns without it. */
 export const Turn = lazy<ComponentType<{ children: ReactNode }>>(() =>
   loadMotion().then(
     (motion) => ({ default: motion.Turn }),
     () => ({ default: Unmoved }),
   ),
 );
+
+function Uncounted({ to, children }: TallyProps): ReactNode {
+  return children(to);
+}
 
 function Unmoved({ children }: { children: ReactNode }): ReactNode {
   return children;

@@ -1,15 +1,12 @@
-import { Suspense, lazy, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { postStrings } from '@/i18n/posts';
 import { useWords } from '@/i18n/strings';
 import { Column, Row } from '../Layout';
 import { Photo } from '../photos/Photo';
+import { PhotoViewer } from '../photos/PhotoViewer';
 import { Tappable } from '../Tappable';
-
-const PhotoViewer = lazy(async () => ({
-  default: (await import('../photos/PhotoViewer')).PhotoViewer,
-}));
 
 /** Which images share each row, by how many there are. */
 const ROWS = [
@@ -50,11 +47,7 @@ export function ImageGrid({ urls }: { urls: string[] }): ReactElement | null {
           ))}
         </Row>
       ))}
-      {viewing && (
-        <Suspense>
-          <PhotoViewer {...viewing} onClose={() => setViewing(undefined)} />
-        </Suspense>
-      )}
+      {viewing && <PhotoViewer {...viewing} onClose={() => setViewing(undefined)} />}
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 /** Report and Block, for the menu of anything that another player made. */
 import { usePathname } from 'expo-router';
-import { Suspense, lazy, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import type { Mini } from '@core/card/types';
 import { useSetBlocked } from '@/api/safety';
@@ -11,9 +11,8 @@ import { useWords } from '@/i18n/strings';
 import { requireCard } from '@/navigation/gate';
 import { confirm } from '../confirm';
 import type { MenuItem } from '../MenuRow';
+import ReportSheet from './ReportSheet';
 import type { ReportDraft, ReportTarget } from './ReportSheet';
-
-const ReportSheet = lazy(() => import('./ReportSheet'));
 
 type Owner = Pick<Mini, 'id' | 'nickname'>;
 
@@ -79,16 +78,14 @@ export function useSafetyMenu({
   return {
     items: me && me.id === owner?.id ? [] : items,
     sheet: reporting && (
-      <Suspense>
-        <ReportSheet
-          target={reporting}
-          draft={drafts[reporting.targetId]}
-          onClose={(unsent) => {
-            setDrafts({ [reporting.targetId]: unsent });
-            setReporting(null);
-          }}
-        />
-      </Suspense>
+      <ReportSheet
+        target={reporting}
+        draft={drafts[reporting.targetId]}
+        onClose={(unsent) => {
+          setDrafts({ [reporting.targetId]: unsent });
+          setReporting(null);
+        }}
+      />
     ),
   };
 }

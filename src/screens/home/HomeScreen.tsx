@@ -31,6 +31,7 @@ import { homeStrings } from '@/i18n/home';
 import { useWords } from '@/i18n/strings';
 import { openAsPlayer } from '@/navigation/gate';
 import { gap } from '@/theme';
+import { useRestOfApp } from '../shell/laterScreen';
 
 const renderGame = ({ item }: { item: GameRow }): ReactElement => <GameListRow game={item} />;
 
@@ -44,6 +45,7 @@ export default function HomeScreen(): ReactElement {
   const filters = useFilters(now);
   const search = useSearch(origin, filters, now);
   const { query, overview, saved } = useNearby(search);
+  useRestOfApp(!query.isPending);
   const [pickingArea, setPickingArea] = useState(false);
   useFocusEffect(useCallback(() => void refreshNearby(), []));
   const list = useRef<FlashListRef<GameRow>>(null);
