@@ -9,6 +9,10 @@ test.use({ siteOptions: { demo: true } });
 async function seriousProblems(page) {
   await expect(page.getByRole('main').getByRole('button').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  return problemsOn(page);
+}
+
+async function problemsOn(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -29,6 +33,13 @@ for (const who of ['player', 'guest']) {
     }
   });
 }
+
+test('axe finds no serious problem in an open sheet', async ({ openApp }) => {
+  const page = await openApp(null);
+  await page.getByRole('button', { name: /^Area/ }).click();
+  await expect(page.getByRole('dialog', { name: /./ })).toBeVisible();
+  expect(await problemsOn(page)).toEqual([]);
+});
 
 test('the main job works by keyboard alone', async ({ server, openApp }) => {
   await server.newGame(await server.newPlayer({ level: 'beginner' }), {

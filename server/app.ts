@@ -1,6 +1,5 @@
 /** Builds the HTTP app, apart from its listener. */
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, { LogController } from 'fastify';
 import type { FastifyBaseLogger } from 'fastify';
 import { AREAS } from './areas';
@@ -10,7 +9,7 @@ import type { Api, YupTypes } from './platform/http/api';
 import { sendError } from './platform/http/errors';
 import type { Site } from './platform/site';
 import { describeRoutes } from './web/openApi';
-import { securityHeaders } from './web/securityHeaders';
+import { addSecurityHeaders } from './web/securityHeaders';
 import { siteRoutes } from './web/siteRoutes';
 import { serveWebApp } from './web/webApp';
 
@@ -45,7 +44,7 @@ export async function buildApp(site: Site, webRoot?: string): Promise<Api> {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['retry-after'],
   });
-  await api.register(helmet, securityHeaders(site.config));
+  addSecurityHeaders(api, site.config);
   guardRoutes(api, site);
   await describeRoutes(api);
 

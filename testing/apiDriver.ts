@@ -99,7 +99,7 @@ export abstract class ApiDriver {
       format: '5v5',
       autoApprove: true,
     };
-    return this.must(host, 'POST /games', { ...defaults, courtId, ...game });
+    return this.must(host, 'POST /games', { ...defaults, ...game, courtId });
   }
 }
 

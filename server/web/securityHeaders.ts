@@ -1,8 +1,10 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import helmet from 'helmet';
+import type { HelmetOptions } from 'helmet';
 import type { Config } from '../platform/config';
+import type { Api } from '../platform/http/api';
 
 /** The web app runs only our own scripts, and talks only to this server and the tile source. */
-export function securityHeaders({ MAP_TILE_URL, PUBLIC_URL }: Config): FastifyHelmetOptions {
+function pageOptions({ MAP_TILE_URL, PUBLIC_URL }: Config): HelmetOptions {
   const tileHost = MAP_TILE_URL?.match(/^https?:\/\/[^/]+/)?.[0].replace('{s}', '*');
   return {
     contentSecurityPolicy: {
@@ -28,4 +30,14 @@ export function securityHeaders({ MAP_TILE_URL, PUBLIC_URL }: Config): FastifyHe
       ? { includeSubDomains: false }
       : false,
   };
+}
+
+/** Pages, scripts and photos are all open routes. JSON is never drawn, and needs only to stay JSON. */
+export function addSecurityHeaders(api: Api, config: Config): void {
+  const forPages = helmet(pageOptions(config));
+  const forJson = helmet.xContentTypeOptions();
+  api.addHook('onRequest', (request, reply, done) => {
+    const mayBeDrawn = request.is404 || request.routeOptions.config.access === 'open';
+    (mayBeDrawn ? forPages : forJson)(request.raw, reply.raw, () => done());
+  });
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import type { ActionSheetRef } from 'react-native-actions-sheet';
 import { handToastBack } from '@/api/toasts';
@@ -21,6 +21,11 @@ export default function SheetFrame({ title, onClose, children }: SheetProps): Re
   const [closing, setClosing] = useState(false);
   useEffect(() => (closing ? sheet.current?.hide() : sheet.current?.show()), [closing]);
   useEffect(() => handToastBack, []);
+  // The library passes no label to its dialog.
+  const nameDialog = (inside: unknown): void => {
+    if (Platform.OS === 'web')
+      (inside as HTMLElement | null)?.closest('[aria-modal]')?.setAttribute('aria-label', title);
+  };
   const close = (): void => setClosing(true);
 
   return (
@@ -32,6 +37,7 @@ export default function SheetFrame({ title, onClose, children }: SheetProps): Re
       defaultOverlayOpacity={0.7}
       ExtraOverlayComponent={<ToastHost />}
     >
+      <View ref={nameDialog} />
       <Row style={styles.header}>
         <Text variant="heading" color="gold" role="heading" grow>
           {title}
