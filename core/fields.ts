@@ -119,6 +119,12 @@ function isInstant(value: string): boolean {
 /** An ISO 8601 time with its zone. It stays a string, as it travels. */
 export function instant(): yup.StringSchema<string | undefined> {
   return exactText()
+    .transform((value: unknown, _sent, _schema, options) =>
+      // A query string reads the bare plus of +09:00 as a space.
+      options?.context?.fromQuery && typeof value === 'string'
+        ? value.replace(/ (?=\d\d:\d\d$)/, '+')
+        : value,
+    )
     .test(
       'instant',
       {

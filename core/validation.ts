@@ -1,6 +1,5 @@
 /** Runs a schema the same way for a form and for a route. */
-import { ArraySchema, ObjectSchema, ValidationError } from 'yup';
-import type { Schema } from 'yup';
+import { ArraySchema, ObjectSchema, Schema, ValidationError } from 'yup';
 import type { Phrase } from './language';
 import type { FieldPhrases } from './refusal';
 
@@ -10,11 +9,17 @@ const MISSING_TESTS = new Set(['required', 'optionality', 'nullable']);
 
 export type Checked<Value> = { value: Value; fields?: undefined } | { fields: FieldPhrases };
 
+interface InputContext {
+  fromQuery?: boolean;
+  /** Many clients write null for a field that they leave out. */
+  nullIsAbsent?: boolean;
+}
+
 /** yup throws on an unknown key named `constructor`, so unknown keys go before it looks. */
-function knownKeysOnly(schema: unknown, input: unknown): unknown {
+function knownKeysOnly(schema: unknown, input: unknown, context: InputContext): unknown {
   if (Array.isArray(input)) {
     return schema instanceof ArraySchema
-      ? input.map((item) => knownKeysOnly(schema.innerType, item))
+      ? input.map((item) => knownKeysOnly(schema.innerType, item, context))
       : [];
   }
   if (typeof input !== 'object' || input === null) return input;
@@ -22,7 +27,9 @@ function knownKeysOnly(schema: unknown, input: unknown): unknown {
   const known: Record<string, unknown> = {};
   for (const [key, field] of Object.entries(schema.fields)) {
     const value = (input as Record<string, unknown>)[key];
-    if (value !== undefined) known[key] = knownKeysOnly(field, value);
+    const takesNull = field instanceof Schema && field.spec.nullable;
+    if (value === undefined || (value === null && context.nullIsAbsent && !takesNull)) continue;
+    known[key] = knownKeysOnly(field, value, context);
   }
   return known;
 }
@@ -36,11 +43,11 @@ function phraseOf(error: ValidationError): Phrase {
 export function checkInput<Value>(
   schema: Schema<Value>,
   input: unknown,
-  context: { fromQuery?: boolean } = {},
+  context: InputContext = {},
 ): Checked<Value> {
   try {
     const options = { abortEarly: false, disableStackTrace: true, context };
-    return { value: schema.validateSync(knownKeysOnly(schema, input ?? {}), options) };
+    return { value: schema.validateSync(knownKeysOnly(schema, input ?? {}, context), options) };
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const fields: FieldPhrases = {};

@@ -40,8 +40,9 @@ export function found<Value>(value: Value | null | undefined): Value {
 }
 
 export function validateWithYup(api: Api): void {
-  api.setValidatorCompiler<yup.Schema>(({ schema, httpPart }) => {
-    const context = { fromQuery: httpPart === 'querystring' };
+  api.setValidatorCompiler<yup.Schema>(({ schema, httpPart, method }) => {
+    // In an edit, null asks to clear a field, so it is refused where that cannot be done.
+    const context = { fromQuery: httpPart === 'querystring', nullIsAbsent: method === 'POST' };
     return (input: unknown) => {
       const checked = checkInput(schema, input, context);
       if (!checked.fields) return checked;
