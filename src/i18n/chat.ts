@@ -13,7 +13,7 @@ export const chatStrings = {
   noMessages: { en: 'No messages yet', ko: '아직 메시지가 없어요' },
   sayHello: {
     en: (name: string) => `Say hello to ${name}.`,
-    ko: (name: string) => `${name}님에게 인사를 건네 보세요.`,
+    ko: (name: string) => `${name} 님에게 인사를 건네 보세요.`,
   },
   you: { en: 'You', ko: '나' },
   game: { en: 'Game', ko: '게임' },

@@ -43,7 +43,7 @@ export const marketStrings = {
   },
   hiddenNote: {
     en: 'A moderator hid this listing. Only you can see it.',
-    ko: '운영자가 숨긴 글이에요. 나만 볼 수 있어요.',
+    ko: '운영진이 숨긴 글이에요. 나에게만 보여요.',
   },
   deleteTitle: { en: 'Delete this listing?', ko: '판매 글을 삭제할까요?' },
   deleteBody: {

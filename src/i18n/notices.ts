@@ -10,7 +10,7 @@ const sentences = {
   goneGame: { en: 'A game that was removed', ko: '삭제된 게임' },
   request: {
     en: (name: string) => `${name} asked to join your game.`,
-    ko: (name: string) => `${name}님이 참가를 신청했어요.`,
+    ko: (name: string) => `${name} 님이 참가를 신청했어요.`,
   },
   approval: {
     en: 'You are in: the host approved your request.',
@@ -36,7 +36,7 @@ const sentences = {
   announcement: { en: 'The host posted an announcement.', ko: '호스트가 공지를 올렸어요.' },
   invitation: {
     en: (name: string) => `${name} is running it back and invited you.`,
-    ko: (name: string) => `${name}님이 한 판 더 하자고 초대했어요.`,
+    ko: (name: string) => `${name} 님이 한 판 더 하자고 초대했어요.`,
   },
   game_finished: {
     en: 'The game is over. Rate the players you played with.',
@@ -48,17 +48,17 @@ const sentences = {
   },
   comment: {
     en: (name: string) => `${name} commented on your post.`,
-    ko: (name: string) => `${name}님이 내 글에 댓글을 남겼어요.`,
+    ko: (name: string) => `${name} 님이 내 글에 댓글을 남겼어요.`,
   },
   reply: {
     en: (name: string) => `${name} replied to your comment.`,
-    ko: (name: string) => `${name}님이 내 댓글에 답글을 남겼어요.`,
+    ko: (name: string) => `${name} 님이 내 댓글에 답글을 남겼어요.`,
   },
   like: {
     en: (name: string, count: number) =>
       `${name} liked your post.${count > 1 ? ` It has ${count} likes.` : ''}`,
     ko: (name: string, count: number) =>
-      `${name}님이 내 글을 좋아해요.${count > 1 ? ` 좋아요가 ${count}개예요.` : ''}`,
+      `${name} 님이 내 글을 좋아해요.${count > 1 ? ` 좋아요가 ${count}개예요.` : ''}`,
   },
 } satisfies Strings;
 
@@ -67,9 +67,9 @@ const fieldNames: Record<string, Phrase> = {
   title: { en: 'title', ko: '제목' },
   level: { en: 'level', ko: '레벨' },
   startAt: { en: 'start time', ko: '시작 시간' },
-  durationMin: { en: 'length', ko: '경기 시간' },
-  capacity: { en: 'number of players', ko: '인원' },
-  format: { en: 'format', ko: '경기 방식' },
+  durationMin: { en: 'length', ko: '게임 시간' },
+  capacity: { en: 'number of players', ko: '정원' },
+  format: { en: 'format', ko: '게임 방식' },
   note: { en: 'note', ko: '안내' },
   feeKrw: { en: 'fee', ko: '참가비' },
   autoApprove: { en: 'how players are approved', ko: '승인 방식' },

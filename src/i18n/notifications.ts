@@ -15,7 +15,7 @@ export const notificationStrings = {
   games: { en: 'My games', ko: '내 게임' },
   gamesHint: { en: 'Requests, approvals and changes', ko: '참가 신청, 승인, 변경 소식' },
   reminders: { en: 'Game reminders', ko: '게임 시작 알림' },
-  remindersHint: { en: 'Two hours before the start', ko: '시작 2시간 전에 알려 줘요' },
+  remindersHint: { en: 'Two hours before the start', ko: '시작 2시간 전에 알려 드려요' },
   alerts: { en: 'New games', ko: '새 게임' },
   alertsHint: { en: 'Games that match your alerts', ko: '설정한 조건에 맞는 게임' },
   messages: { en: 'Chat messages', ko: '채팅 메시지' },

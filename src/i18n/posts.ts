@@ -11,7 +11,7 @@ export const postStrings = {
   edited: { en: 'Edited', ko: '수정됨' },
   hidden: {
     en: 'Hidden by a moderator. Only you can see it.',
-    ko: '운영자가 숨긴 글이에요. 나에게만 보여요.',
+    ko: '운영진이 숨긴 글이에요. 나에게만 보여요.',
   },
   played: { en: 'Played in this game', ko: '이 게임에서 뛰었어요' },
   seatsLeft: {

@@ -29,7 +29,7 @@ export const ratingStrings = {
   right: { en: 'About right', ko: '딱 맞아요' },
   higher: { en: 'Higher', ko: '더 높아요' },
   standouts: { en: 'What stood out? Up to two.', ko: '돋보인 능력은? 2개까지' },
-  concealed: { en: 'Hidden player', ko: '숨겨진 선수' },
+  concealed: { en: 'Hidden player', ko: '표시되지 않는 선수' },
   submit: {
     en: (count: number) =>
       count === 0 ? 'Submit' : count === 1 ? 'Submit 1 rating' : `Submit ${count} ratings`,

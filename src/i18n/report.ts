@@ -4,7 +4,7 @@ import type { Strings } from './strings';
 
 export const targetNames = {
   user: { en: 'Player', ko: '선수' },
-  post: { en: 'Post', ko: '게시글' },
+  post: { en: 'Post', ko: '글' },
   listing: { en: 'Listing', ko: '판매 글' },
   game: { en: 'Game', ko: '게임' },
   comment: { en: 'Comment', ko: '댓글' },
