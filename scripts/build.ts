@@ -60,6 +60,18 @@ function buildWebApp(): void {
   );
 }
 
+/** The fonts' and icons' licences ask to travel with them. */
+function copyLicences(): void {
+  const files = [
+    'galmuri/dist/LICENSE.txt',
+    '@expo-google-fonts/press-start-2p/LICENSE_FONT',
+    '@expo-google-fonts/space-mono/LICENSE_FONT',
+    'pixelarticons/LICENSE',
+  ];
+  const texts = files.map((file) => fs.readFileSync(path.join(root, 'node_modules', file), 'utf8'));
+  fs.writeFileSync(path.join(webRoot, 'licences.txt'), texts.join('\n\n'));
+}
+
 function compressWebApp(): void {
   for (const name of fs.readdirSync(webRoot, { recursive: true, encoding: 'utf8' })) {
     if (!/\.(js|css|ttf)$/.test(name)) continue;
@@ -89,6 +101,7 @@ const builtAt = fs.statSync(stamp, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 if (builtAt < lastChangeIn(WEB_SOURCES)) {
   const startedAt = new Date();
   buildWebApp();
+  copyLicences();
   if (!quick) compressWebApp();
   fs.writeFileSync(stamp, '');
   fs.utimesSync(stamp, startedAt, startedAt);

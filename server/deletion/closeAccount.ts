@@ -7,6 +7,7 @@ import { eraseGames } from '../games/erase';
 import { withdrawFromFutureGames } from '../games/takedown';
 import { lockName } from '../platform/database/transactions';
 import type { Tx } from '../platform/database/types';
+import { erasePosts } from '../posts/erase';
 
 /** The part of deletion that cannot wait: all of theirs is hidden, and their names are free again. */
 export async function closeAccount(
@@ -43,4 +44,6 @@ export async function closeAccount(
   await withdrawFromFutureGames(tx, now, userId);
   // A game stays open to those who were in it, so its title and note cannot wait for the job.
   await eraseGames(tx, userId);
+  // Nor can their comments: each post's count must match what it lists.
+  await erasePosts(tx, userId, now);
 }

@@ -153,6 +153,10 @@ describe('deleting an account', () => {
           expect.soft(JSON.stringify(body), `${route} ${stage}`).not.toContain(BUSY_WORD);
         }
       }
+      expect(await server.must(friend, `GET /posts/${friendsPost.id}`)).toMatchObject({
+        likeCount: 0,
+        commentCount: 1,
+      });
       expect((await server.must(friend, `GET /games/${games.joined.id}`)).joinedCount).toBe(1);
       expect((await server.must(applicant, 'GET /me/notifications')).items[0].type).toBe(
         'cancellation',
