@@ -6,6 +6,10 @@ export const signInStrings = {
     en: 'Pickup basketball at your level, near you.',
     ko: '내 실력에 맞는 동네 농구 한 판.',
   },
+  pitchForGame: {
+    en: 'New here? Make an account and a card, and the game opens again.',
+    ko: '처음이라면 가입하고 카드를 만들어 주세요. 보던 게임이 바로 다시 열려요.',
+  },
   mode: { en: 'Sign in or sign up', ko: '로그인 또는 회원가입' },
   signIn: { en: 'Sign in', ko: '로그인' },
   signUp: { en: 'Sign up', ko: '회원가입' },

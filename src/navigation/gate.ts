@@ -14,6 +14,10 @@ export function requireCard(destination: string): boolean {
   return false;
 }
 
+export function useIsHeadedForGame(): boolean {
+  return useDestination(({ path }) => path !== null && /^\/game\/(?!new)/.test(path));
+}
+
 /** Opens a screen that only a player with a card can use. */
 export function openAsPlayer(path: string): void {
   if (requireCard(path)) router.push(path);

@@ -12,7 +12,7 @@ import { TabStrip } from '@/components/TabStrip';
 import { Text } from '@/components/Text';
 import { signInStrings } from '@/i18n/signIn';
 import { useWords } from '@/i18n/strings';
-import { continueOnboarding } from '@/navigation/gate';
+import { continueOnboarding, useIsHeadedForGame } from '@/navigation/gate';
 import { gap } from '@/theme';
 
 export default function SignInScreen(): ReactElement {
@@ -20,6 +20,7 @@ export default function SignInScreen(): ReactElement {
   const site = useSiteInfo();
   const [isNew, setIsNew] = useState(false);
   const [byPhone, setByPhone] = useState(false);
+  const headedForGame = useIsHeadedForGame();
   const sampleSignIn = useSampleSignIn();
 
   return (
@@ -36,7 +37,7 @@ export default function SignInScreen(): ReactElement {
           COURTMATE
         </Text>
         <Text color="muted" center>
-          {words.pitch}
+          {headedForGame ? words.pitchForGame : words.pitch}
         </Text>
       </Column>
       {site?.demo && (

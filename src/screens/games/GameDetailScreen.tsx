@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { memo, useDeferredValue } from 'react';
+import { memo, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { startOf } from '@core/games/timing';
 import type { GameRow } from '@core/games/types';
@@ -48,8 +48,12 @@ const GameView = memo(function GameView({
   distanceM?: number;
 }) {
   const now = useNow(startOf(game));
-  // What the row held is painted first, and the rest a frame later.
-  const restIsDue = useDeferredValue(true, false);
+  // What the row held is painted first, and the rest a frame later. A deferred value could wait for seconds.
+  const [restIsDue, setRestIsDue] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setTimeout(() => setRestIsDue(true)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
   return (
     <Screen
       scroll
